@@ -1,0 +1,11 @@
+packages:
+  - app
+  - api
+  - core
+
+nodeLinker: hoisted
+
+ignoredBuiltDependencies:
+  - bcrypt
+  - esbuild
+  - unrs-resolver
