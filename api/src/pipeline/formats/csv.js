@@ -1,0 +1,64 @@
+// CSV as spreadsheets save it: any common separator, any line end, and perhaps a title above the header.
+import { parse } from "csv-parse/sync";
+import { UserError } from "../../errors.js";
+import { READ_LIMITS } from "../normalise/limits.js";
+
+const SEPARATORS = [",", ";", "\t", "|"];
+const LINES_ABOVE_HEADER = 30;
+const LONGEST_HEADER = 10_000;
+const OPTIONS = { relax_column_count: true, relax_quotes: true, ltrim: true, record_delimiter: "\n" };
+
+function findHeader(text, columnOf, required) {
+  const lines = text.split("\n", LINES_ABOVE_HEADER + 1);
+  for (const [index, line] of lines.entries()) {
+    for (const delimiter of SEPARATORS) {
+      const columns = line.slice(0, LONGEST_HEADER).split(delimiter).map(columnOf);
+      if (required.every((name) => columns.includes(name))) return { above: lines.slice(0, index), delimiter };
+    }
+  }
+  throw new UserError(`The file is neither JSON nor CSV with a header row that names ${required.join(" and ")}.`);
+}
+
+function recordsOf(text, { above, delimiter }) {
+  const start = above.reduce((length, line) => length + line.length + 1, 0);
+  const records = [];
+  let line = above.length + 1;
+  const keep = (cells, { lines }) => {
+    if (cells.some((cell) => cell.trim())) records.push({ line, cells });
+    if (records.length > READ_LIMITS.rows + 1) throw new UserError(`The file has more than ${READ_LIMITS.rows} rows.`);
+    line = above.length + lines + 1;
+    return null;
+  };
+  try {
+    parse(text.slice(start), { ...OPTIONS, delimiter, ignore_last_delimiters: READ_LIMITS.csvColumns, on_record: keep });
+  } catch (error) {
+    if (error instanceof UserError) throw error;
+    const cause = error.code === "CSV_QUOTE_NOT_CLOSED" ? "a quotation mark is never closed, so the file may be cut short" : error.code;
+    throw new UserError(`The CSV cannot be read from line ${line}: ${cause}.`);
+  }
+  return records;
+}
+
+/** `[{row, fields, fault}]`, where `row` is the line on which the record starts and `fields` is keyed by the header's own names. */
+export function readCsv(written, columnOf, required) {
+  const text = written.replace(/\r\n?/g, "\n");
+  const [header, ...records] = recordsOf(text, findHeader(text, columnOf, required));
+  const names = header.cells;
+  const columns = names.map(columnOf).filter(Boolean);
+  const twice = columns.find((column, index) => columns.indexOf(column) !== index);
+  if (twice) throw new UserError(`The header on line ${header.line} names the column ${twice} twice.`);
+
+  const short = records.filter(({ cells }) => cells.length < names.length);
+  if (records.length > 1 && short.length === 1 && short[0] === records.at(-1) && short[0].cells.length > 1 && !text.endsWith("\n")) {
+    throw new UserError(`The file stops in the middle of the row on line ${short[0].line}, so it may be cut short.`);
+  }
+  return records
+    .filter(({ cells }) => !names.every((name, index) => name === cells[index]))
+    .map(({ line, cells }) => ({
+      row: line,
+      fields: Object.fromEntries(names.map((name, index) => [name, cells[index]])),
+      fault:
+        cells.slice(names.length).some((cell) => cell.trim()) &&
+        `${cells.length} cells under ${names.length} columns; quote text that holds the separator`,
+    }));
+}

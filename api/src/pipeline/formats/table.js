@@ -1,0 +1,70 @@
+// Anyone's own list of events, as a JSON array or a CSV file.
+import { Skip } from "../normalise/reasons.js";
+import { momentKey } from "../normalise/times.js";
+import { dateReader, parseMoment } from "./dates.js";
+import { textOf } from "./json.js";
+import { cellOf, itemsOf, readRecords } from "./records.js";
+
+const COLUMNS = {
+  id: [],
+  title: ["titolo"],
+  description: ["descrizione"],
+  description_en: [],
+  category: ["categoria"],
+  tags: ["tag"],
+  venue_name: ["venue", "luogo"],
+  address: ["indirizzo"],
+  lat: ["latitude", "latitudine"],
+  lon: ["lng", "longitude", "longitudine"],
+  starts_at: ["inizio", "data inizio"],
+  ends_at: ["fine", "data fine"],
+  source_url: ["url", "link"],
+  status: ["stato"],
+};
+
+const TIME_ALONE = /^\d\d?[:.]\d\d(?::\d\d)?$/;
+
+/** The ids that several rows share. Those rows are the dates of one series. */
+function seriesIds(records) {
+  const starts = new Map();
+  const series = new Set();
+  for (const { fields } of records) {
+    const [id, start] = [cellOf(fields.id), cellOf(fields.starts_at)];
+    if (!starts.has(id)) starts.set(id, start);
+    else if (id && starts.get(id) !== start && parseMoment(start)) series.add(id);
+  }
+  return series;
+}
+
+export function readTable(text, { note }) {
+  const { records, unknown } = readRecords(text, { columns: COLUMNS, required: ["title", "starts_at"] });
+  unknown.forEach(() => note("unknown_column"));
+  const readDate = dateReader(records.flatMap(({ fields }) => [cellOf(fields.starts_at), cellOf(fields.ends_at)]));
+  const series = seriesIds(records);
+
+  function listingsOf({ fields, id }) {
+    const start = readDate(cellOf(fields.starts_at), "starts_at");
+    if (!start) throw new Skip("no_date");
+    const ending = cellOf(fields.ends_at);
+    const end = readDate(TIME_ALONE.test(ending) ? `${start.day} ${ending}` : ending, "ends_at");
+    return [
+      {
+        id,
+        title: textOf(fields.title),
+        description: cellOf(fields.description),
+        description_en: cellOf(fields.description_en),
+        categories: itemsOf(fields.category),
+        tags: itemsOf(fields.tags),
+        venue_name: cellOf(fields.venue_name),
+        address: cellOf(fields.address),
+        lat: cellOf(fields.lat),
+        lon: cellOf(fields.lon),
+        url: cellOf(fields.source_url),
+        status: cellOf(fields.status),
+        dates: [{ occurrence: series.has(id) ? momentKey(start) : "", start, end }],
+      },
+    ];
+  }
+
+  return { rows: records.map((record) => ({ ...record, id: cellOf(record.fields.id) })), listingsOf };
+}

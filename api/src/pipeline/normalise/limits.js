@@ -1,0 +1,18 @@
+/** What one read may hold. Lengths are in characters. Longer text is cut; past any other limit the file or the row is refused. */
+export const READ_LIMITS = {
+  fileBytes: 100 * 1024 * 1024,
+  rows: 250_000,
+  events: 500_000,
+  jsonNesting: 32,
+  jsonContainers: 2_000_000,
+  csvColumns: 200,
+  datesPerListing: 1000,
+  recurrenceDays: 90,
+  id: 300,
+  url: 2000,
+  title: 300,
+  description: 10_000,
+  place: 300,
+  labels: 30,
+  label: 60,
+};

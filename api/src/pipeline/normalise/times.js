@@ -1,0 +1,38 @@
+// When one date of a listing starts and ends. A moment is `{day}` for a date alone, and `{day, instant}` with a time.
+import { addDays, endOfDay, italianDay, italianInstant, italianIso, italianTime, listedUntil } from "#core";
+import { Skip } from "./reasons.js";
+
+export const momentAt = (instant) => ({ day: italianDay(instant), instant });
+
+export const momentOn = (day, time) => (time ? momentAt(italianInstant(day, time)) : { day });
+
+export const hasTime = (moment) => moment.instant !== undefined;
+
+/** A moment as text, which is also how one date of a series is told from the others. */
+export const momentKey = (moment) => (hasTime(moment) ? italianIso(moment.instant) : moment.day);
+
+export const isOneUntimedDay = ({ start, end }) => !hasTime(start) && (!end || (!hasTime(end) && end.day === start.day));
+
+function endOf(start, end) {
+  if (!end) return null;
+  if (end.day < start.day) throw new Skip("ends_before_start", `${momentKey(start)} to ${momentKey(end)}`);
+  if (!hasTime(end)) return endOfDay(end.day);
+  if (!hasTime(start)) return endOfDay(end.day > start.day ? italianDay(end.instant - 1) : end.day);
+  if (end.instant === start.instant) return null;
+  return end.instant > start.instant ? end.instant : italianInstant(addDays(end.day, 1), italianTime(end.instant));
+}
+
+/** A Draft's times. `textTime` is what `timeInText` found, if it is to be used. */
+export function timesOf(date, textTime = null) {
+  const { day } = date.start;
+  const { start, end } = textTime ? { start: momentOn(day, textTime.start), end: textTime.end && momentOn(day, textTime.end) } : date;
+  const timeKnown = hasTime(start);
+  const startsAt = start.instant ?? italianInstant(day);
+  const endsAt = endOf(start, end);
+  return {
+    starts_at: startsAt,
+    ends_at: endsAt,
+    time_known: timeKnown,
+    listed_until: listedUntil({ startsAt, endsAt, timeKnown, timeFromText: Boolean(textTime) }),
+  };
+}

@@ -1,0 +1,100 @@
+// From the text of a file or a feed to Draft events, with a report of what was left out or mended.
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { addDays, CITY_IDS, cityById, italianDay } from "#core";
+import { UserError } from "../errors.js";
+import { FORMATS } from "./formats/index.js";
+import { storableId } from "./normalise/ids.js";
+import { draftsOf } from "./normalise/index.js";
+import { READ_LIMITS } from "./normalise/limits.js";
+import { Skip, SKIP_REASONS, SOUND_SKIPS } from "./normalise/reasons.js";
+
+export { NOTE_KINDS, SKIP_REASONS } from "./normalise/reasons.js";
+
+export const FORMAT_IDS = Object.keys(FORMATS);
+
+export const MAX_FILE_BYTES = READ_LIMITS.fileBytes;
+
+const LONGEST_TURN_MS = 20;
+
+/** The text of a file's bytes, which must be UTF-8. */
+export function decode(bytes) {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new UserError('The file is not UTF-8 text. Save it again as UTF-8 ("CSV UTF-8" in a spreadsheet).');
+  }
+}
+
+function openFile(text, format, context) {
+  if (!FORMAT_IDS.includes(format)) throw new UserError(`Unknown format "${format}". Use one of ${FORMAT_IDS.join(", ")}.`);
+  if (Buffer.byteLength(text) > MAX_FILE_BYTES) throw new UserError(`The file is larger than ${MAX_FILE_BYTES / 2 ** 20} MB.`);
+  if (!/\S/.test(text)) throw new UserError("The file is empty.");
+  if (/^\s*<(?:!doctype|html|\?xml)/i.test(text)) throw new UserError(`The file is a web page or XML, not the ${format} format.`);
+  const file = FORMATS[format](text.replace(/^\ufeff/, ""), context);
+  if (file.rows.length === 0) throw new UserError("The file is empty: it lists no events.");
+  if (file.rows.length > READ_LIMITS.rows) throw new UserError(`The file has more than ${READ_LIMITS.rows} rows.`);
+  return file;
+}
+
+/** A row's Drafts. It may hold several listings, one for each place or edited date, and one that is left out does not cost the others. */
+function readRow(row, file, context) {
+  const skips = [];
+  const attempt = (work) => {
+    try {
+      return work();
+    } catch (error) {
+      if (!(error instanceof Skip)) throw error;
+      skips.push(error);
+      return [];
+    }
+  };
+  if (row.fault) return { drafts: [], skips: [new Skip("broken_row", row.fault)] };
+  const listings = attempt(() => file.listingsOf(row));
+  const drafts = listings.flatMap((listing) => attempt(() => draftsOf(listing, context)));
+  if (drafts.length === 0 && skips.length === 0) context.note(listings.length > 0 ? "ended" : "no_dates");
+  return { drafts, skips };
+}
+
+/**
+ * `{events, skipped, notes, lastDay, seenIds}`. `city` is a city's id and `now` an instant. `baseUrl` is the site that a Gancio file came from.
+ * `lastDay` is the last day that the file can speak for, or null when it is complete. `seenIds` has the id of every row, kept or not.
+ * `onProgress({done, total})` counts rows. Throws a UserError when the file as a whole cannot be read.
+ */
+export async function readSource({ text, format, city, now, baseUrl, onProgress }) {
+  if (!cityById(city)) throw new UserError(`Unknown city "${city}". Use one of ${CITY_IDS.join(", ")}.`);
+  const notes = {};
+  const note = (kind) => void (notes[kind] = (notes[kind] ?? 0) + 1);
+  const context = { city: cityById(city), now, horizon: addDays(italianDay(now), READ_LIMITS.recurrenceDays), baseUrl, note };
+  const file = openFile(text, format, context);
+
+  const events = new Map();
+  const skipped = [];
+  const seenIds = new Set();
+  let faultyRows = 0;
+  let turnStarted = 0;
+  for (const [index, row] of file.rows.entries()) {
+    if (performance.now() - turnStarted > LONGEST_TURN_MS) {
+      onProgress?.({ done: index, total: file.rows.length });
+      await nextTurn();
+      turnStarted = performance.now();
+    }
+    if (row.id) seenIds.add(storableId(row.id));
+    const { drafts, skips } = readRow(row, file, context);
+    const countBefore = events.size;
+    for (const draft of drafts) {
+      const key = `${draft.occurrence} ${draft.source_id}`;
+      if (!events.has(key)) events.set(key, draft);
+      seenIds.add(draft.source_id);
+    }
+    if (events.size > READ_LIMITS.events) throw new UserError(`The file has more than ${READ_LIMITS.events} dates.`);
+    if (drafts.length > 0 && events.size === countBefore) skips.push(new Skip("repeated", drafts[0].title));
+    if (drafts.length === 0 && skips.some(({ reason }) => !SOUND_SKIPS.includes(reason))) faultyRows++;
+    skipped.push(...skips.map(({ reason, detail }) => ({ row: row.row, reason, detail })));
+  }
+  if (faultyRows === file.rows.length) {
+    const { row, reason, detail } = skipped[0];
+    throw new UserError(`No row can be read as the ${format} format. Row ${row}: ${SKIP_REASONS[reason]}${detail && ` (${detail})`}.`);
+  }
+  onProgress?.({ done: file.rows.length, total: file.rows.length });
+  return { events: [...events.values()], skipped, notes, lastDay: file.lastDay ?? null, seenIds: [...seenIds] };
+}
