@@ -1,0 +1,28 @@
+export default {
+  it: {
+    save: "Salva",
+    saved: "Salvato",
+    saveNamed: "Salva: {{title}}",
+    saveRefused: "«{{title}}» non è stato salvato. {{reason}}",
+    cancelled: "Annullato",
+    ended: "Concluso",
+    sample: "Esempio",
+    onNow: "In corso",
+    updated: "Dettagli aggiornati",
+    noTime: "Orario non indicato",
+    until: "Fino al {{date}}",
+  },
+  en: {
+    save: "Save",
+    saved: "Saved",
+    saveNamed: "Save: {{title}}",
+    saveRefused: "“{{title}}” was not saved. {{reason}}",
+    cancelled: "Cancelled",
+    ended: "Ended",
+    sample: "Sample",
+    onNow: "On now",
+    updated: "Details updated",
+    noTime: "Time not given",
+    until: "Until {{date}}",
+  },
+};

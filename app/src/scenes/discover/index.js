@@ -1,0 +1,3 @@
+import { DiscoverScreen } from "./DiscoverScreen";
+
+export const screens = [{ name: "Discover", component: DiscoverScreen, path: "" }];

@@ -1,0 +1,36 @@
+import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
+import { create } from "zustand";
+import { API_URL } from "./api/address";
+
+export const useNetwork = create(() => ({ online: true }));
+
+export const useOnline = () => useNetwork((network) => network.online);
+
+export const isOnline = () => useNetwork.getState().online;
+
+/** Returns the function that stops it. */
+export function watchNetwork() {
+  // Left alone, netinfo probes a Google host. Online means that our own server answers, even if with an error.
+  NetInfo.configure({
+    reachabilityUrl: `${API_URL}/healthz`,
+    reachabilityMethod: "GET",
+    reachabilityTest: async () => true,
+    useNativeReachability: false,
+    shouldFetchWiFiSSID: false,
+  });
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    if (isConnected === false) useNetwork.setState({ online: false });
+    else if (typeof isInternetReachable === "boolean") useNetwork.setState({ online: isInternetReachable });
+  });
+}
+
+/** Calls back when the connection returns, and when the app does from the background. Returns the function that stops it. */
+export function onReturn(callback) {
+  const stopWatching = useNetwork.subscribe((now, before) => now.online && !before.online && callback());
+  const subscription = AppState.addEventListener("change", (state) => state === "active" && callback());
+  return () => {
+    stopWatching();
+    subscription.remove();
+  };
+}

@@ -1,0 +1,1 @@
+export default { transform: {}, testTimeout: 90_000, maxWorkers: 2 };
