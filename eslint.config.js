@@ -12,7 +12,6 @@ export default [
     languageOptions: { ecmaVersion: "latest", globals: globals.node },
     plugins: { import: imports },
     settings: {
-      "import/resolver": { alias: { map: [["@", `${import.meta.dirname}/app/src`]], extensions: [".js", ".jsx", ".json"] } },
       "import/extensions": [".js", ".jsx"],
       "import/ignore": ["node_modules"],
     },
@@ -28,7 +27,10 @@ export default [
     files: ["app/**/*.{js,jsx}"],
     languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } }, globals: { ...globals.browser, __DEV__: "readonly" } },
     plugins: { react, "react-hooks": hooks },
-    settings: { react: { version: "19" } },
+    settings: {
+      react: { version: "19" },
+      "import/resolver": { alias: { map: [["@", `${import.meta.dirname}/app/src`]], extensions: [".js", ".jsx", ".json"] } },
+    },
     rules: {
       ...react.configs.recommended.rules,
       ...react.configs["jsx-runtime"].rules,

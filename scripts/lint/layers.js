@@ -41,7 +41,7 @@ export const layerRules = [
         "error",
         {
           patterns: [
-            { regex: "^(?!\\.|(zod|dayjs|minisearch|snowball-stemmers)(/|$))", message: "core does no I/O, and imports nothing that does." },
+            { regex: "^(?!\\.|(zod|dayjs|minisearch)(/|$))", message: "core does no I/O, and imports nothing that does." },
           ],
         },
       ],
