@@ -1,0 +1,27 @@
+import { eq } from "drizzle-orm";
+import { italianIso } from "#core";
+import { accounts, profiles } from "../schema/index.js";
+
+/** Returns the new account's id, or undefined where the address already has an account. */
+export async function createAccount(tx, { language, ...credentials }) {
+  const [account] = await tx.insert(accounts).values(credentials).onConflictDoNothing().returning({ id: accounts.id });
+  if (account) await tx.insert(profiles).values({ id: account.id, language });
+  return account?.id;
+}
+
+export const findAccount = async (tx, email) => (await tx.select().from(accounts).where(eq(accounts.email, email)))[0];
+
+export const deleteAccount = (tx, userId) => tx.delete(accounts).where(eq(accounts.id, userId));
+
+export const findNicknameHolder = async (tx, nickname) =>
+  (await tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.nickname, nickname)))[0]?.id;
+
+export async function findProfile(tx, userId) {
+  const [row] = await tx.select().from(profiles).where(eq(profiles.id, userId));
+  return { ...row, created_at: italianIso(row.created_at) };
+}
+
+export async function updateProfile(tx, userId, changes) {
+  if (Object.keys(changes).length) await tx.update(profiles).set(changes).where(eq(profiles.id, userId));
+  return findProfile(tx, userId);
+}

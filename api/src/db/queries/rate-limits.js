@@ -1,0 +1,19 @@
+import { sql } from "drizzle-orm";
+import { rateLimits } from "../schema/index.js";
+
+/** Counts one hit in the key's window, and gives `{hits, resets_at}`. */
+export async function countHit(tx, key, windowMs) {
+  const over = sql`${rateLimits.resets_at} <= now()`;
+  const [window] = await tx
+    .insert(rateLimits)
+    .values({ key, hits: 1, resets_at: Date.now() + windowMs })
+    .onConflictDoUpdate({
+      target: rateLimits.key,
+      set: {
+        hits: sql`case when ${over} then 1 else ${rateLimits.hits} + 1 end`,
+        resets_at: sql`case when ${over} then excluded.resets_at else ${rateLimits.resets_at} end`,
+      },
+    })
+    .returning();
+  return window;
+}
