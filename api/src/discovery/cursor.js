@@ -1,0 +1,19 @@
+// A cursor names the last place in the order, so an event that ends or arrives between two pages shifts no other.
+import { compareRanked } from "#core";
+import { Refusal } from "../errors.js";
+
+const CURSOR = /^([\d.]+)_(-?\d+)_([0-9a-f-]{36})$/;
+
+function after(ranked, cursor) {
+  const [, score, tieTime, id] = CURSOR.exec(cursor) ?? [];
+  if (!id) throw new Refusal(400, "bad_cursor", "cursor must be the next_cursor of an earlier page.");
+  const last = { rank: { score: Number(score) }, candidate: { tieTime: Number(tieTime), id } };
+  return ranked.filter((each) => compareRanked(each, last) > 0);
+}
+
+export function pageOf(ranked, { cursor, limit }) {
+  const rest = cursor ? after(ranked, cursor) : ranked;
+  if (rest.length <= limit) return { page: rest, nextCursor: null };
+  const { rank, candidate } = rest[limit - 1];
+  return { page: rest.slice(0, limit), nextCursor: `${rank.score}_${candidate.tieTime}_${candidate.id}` };
+}

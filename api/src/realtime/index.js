@@ -1,0 +1,3 @@
+export async function startRealtime() {
+  return { attach() {}, async close() {} };
+}

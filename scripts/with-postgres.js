@@ -1,0 +1,10 @@
+// Usage: node scripts/with-postgres.js COMMAND…
+// Runs a command with TEST_DATABASE_URL set to a throwaway PostgreSQL server, whose user is not a superuser.
+import { spawnSync } from "node:child_process";
+import { startPostgres } from "../api/test/support/postgres-server.js";
+
+const server = await startPostgres();
+const [command, ...args] = process.argv.slice(2);
+const { status } = spawnSync(command, args, { stdio: "inherit", env: { ...process.env, TEST_DATABASE_URL: server.url } });
+server.remove();
+process.exit(status ?? 1);
