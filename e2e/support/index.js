@@ -1,48 +1,46 @@
 // The whole product for a browser test: the real server, and Chromium with one phone for each person.
 import fs from "node:fs/promises";
-import path from "node:path";
+import { PASSWORD } from "../../api/test/support/client.js";
+import { newProduct } from "../../api/test/support/product.js";
 import { launchChromium, openPhone } from "./browser.js";
-import { startServer } from "./server.js";
 
 export { accessViolations, eventually, screenshot, seen, setOffline } from "./browser.js";
 
 /** A Friday, late in the afternoon. */
 export const CLOCK = "2027-05-14T17:00:00+02:00";
 export const TODAY = CLOCK.slice(0, 10);
-export const PASSWORD = "portici di sera";
+export { PASSWORD };
 
 export async function startProduct({ clock = CLOCK, env, args } = {}) {
-  const server = await startServer({ env: { CLOCK: clock, ...env }, args });
+  const installed = await newProduct({ CLOCK: clock, ...env }, { embedded: true });
+  const server = await installed.serve(args);
+  const [origin, dataDir] = [server.url, installed.env.DATA_DIR];
   const browser = await launchChromium();
   let members = 0;
 
   /** Gives the reply's `data`, and throws an error with `status` and `code` for a refusal. */
   async function call(token, method, route, body) {
     const headers = { ...(body && { "Content-Type": "application/json" }), ...(token && { Authorization: `Bearer ${token}` }) };
-    const response = await fetch(server.origin + route, { method, headers, body: body && JSON.stringify(body) });
+    const response = await fetch(origin + route, { method, headers, body: body && JSON.stringify(body) });
     const { ok, data, code, error } = await response.json();
     if (!ok) throw Object.assign(new Error(`${method} ${route}: ${response.status} ${code}: ${error}`), { status: response.status, code });
     return data;
   }
 
-  const importFile = (file, { city = "bologna", source = "Agenda di prova", format = "table" } = {}) =>
-    server.run("import", file, "--city", city, "--source", source, "--format", format);
-
   const closePhones = () => Promise.all(browser.contexts().map((context) => context.close()));
 
   return {
-    ...server,
+    origin,
+    dataDir,
     browser,
     call,
-    importFile,
     closePhones,
+    output: () => server.stdout + server.stderr,
+    run: (...command) => installed.run(command),
 
-    /** Imports rows of the `table` format, as one complete read of their source. */
-    async importListings(rows, options) {
-      const file = path.join(server.dataDir, "listings.json");
-      await fs.writeFile(file, JSON.stringify(rows));
-      return importFile(file, options);
-    },
+    /** Each imports as one complete read of its source: rows of the `table` format, or a file. */
+    importListings: installed.import,
+    importFile: installed.import,
 
     /** Signs up someone in Bologna who reads English, unless Profile fields say otherwise. */
     async member({ nickname = `member${++members}`, ...fields } = {}) {
@@ -52,11 +50,12 @@ export async function startProduct({ clock = CLOCK, env, args } = {}) {
       return { id: profile.id, nickname, email, password: PASSWORD, token, profile, call: (...request) => call(token, ...request) };
     },
 
-    open: (member, options) => openPhone(browser, server.origin, member, options),
+    open: (member, options) => openPhone(browser, origin, member, options),
 
     async stop() {
       await browser.close();
       await server.stop();
+      await fs.rm(dataDir, { recursive: true, force: true });
     },
   };
 }
