@@ -40,8 +40,8 @@ function freeSpace(map) {
   return { taken, holds: (label) => box(4, 4, width - 4, height - 4).contains(label) && !taken.some((other) => other.overlaps(label)) };
 }
 
-/** Street names that are not cut by the frame or hidden by the pin, each written once, as near the middle as it fits. */
-function streetNames(map) {
+/** Names the streets that pass within `reach` pixels of the pin: each once, whole, and as near the middle as it fits. */
+function streetNames(map, reach) {
   const font = "500 11px system-ui, sans-serif";
   const position = protomapsL.LineLabelPlacement.Center;
   const along = new protomapsL.LineLabelSymbolizer({ font, fill: colours.text, stroke: colours.street, width: 3, position, repeatDistance: 8 });
@@ -52,10 +52,11 @@ function streetNames(map) {
     const { minX, minY } = bboxes[bboxes.length >> 1];
     return map.project(centre).distanceTo([minX, minY]);
   };
+  const inReach = ([from, to]) => L.LineUtil.pointToSegmentDistance(map.project(pin), from, to) <= reach;
   return {
-    place: (layout, lines, street) =>
+    place: (layout, runs, street) =>
       along
-        .place(layout, lines, street)
+        .place(layout, runs.some(inReach) ? runs : [], street)
         ?.filter(({ bboxes }) => bboxes.every(isFree))
         .sort((a, b) => offCentre(a) - offCentre(b))
         .map((label) => ({ ...label, deduplicationDistance: 1000 })),
@@ -85,7 +86,8 @@ function drawStreets(map, { tiles, zoom: dataZoom }) {
         stroke("street", colours.street, 6.5),
         stroke("main", colours.street, 10),
       ],
-      labelRules: [{ dataLayer: "names", symbolizer: streetNames(map) }],
+      // Earlier rules win the room, so the pin's own street is named first.
+      labelRules: [12, 40, Infinity].map((reach) => ({ dataLayer: "names", symbolizer: streetNames(map, reach) })),
     })
     .addTo(map);
 }
