@@ -1,25 +1,17 @@
-import { CATEGORY_IDS } from "#core";
+import fs from "node:fs";
+import { scoreMoods } from "./score.js";
+import { readTags } from "./strengths.js";
 
-export const TAG_WEIGHTS = {
-  "lively-room": { nightlife: 0.9, music: 0.5 },
-  "slow-walk": { tour: 0.9, market: 0.8 },
-  "easy-to-talk": { food: 0.9, market: 0.7 },
-  "open-air": { sport: 0.4 },
-  "lights-down": { theatre: 0.9, cinema: 0.9 },
-  "close-listening": { music: 0.5 },
-  "quiet-corner": { exhibition: 0.9 },
-  "food-for-thought": { talk: 0.9 },
-  "hands-on": { workshop: 0.9, sport: 0.8 },
-  "with-kids": { bambini: 0.9 },
-};
+/** Mood id → tag id → weight from 0 to 1. `scripts/moods/learn.js` writes the file. */
+export const TAG_WEIGHTS = JSON.parse(fs.readFileSync(new URL("weights.json", import.meta.url), "utf8"));
 
-/** An event's category, tags and Mood scores. */
-export function tagEvent({ categories = [] }) {
-  const listed = Object.entries(TAG_WEIGHTS).flatMap(([mood, weights]) => categories.filter((tag) => weights[tag]).map((tag) => [mood, tag]));
-  return {
-    category: categories.find((word) => CATEGORY_IDS.includes(word)) ?? "other",
-    tags: [],
-    moods: Object.fromEntries(listed.map(([mood, tag]) => [mood, TAG_WEIGHTS[mood][tag]])),
-    mood_evidence: {},
-  };
+/** A tag is shown and searched from this strength up. */
+const SHOWN_STRENGTH = 0.5;
+const MAX_TAGS = 6;
+
+/** An event's `category`, its `tags` (strongest first), its `moods` scores and the `mood_evidence` for them. It reads the listing alone. */
+export function tagEvent(event) {
+  const { category, strengths } = readTags(event);
+  const shown = [...strengths].filter(([, strength]) => strength >= SHOWN_STRENGTH).sort((a, b) => b[1] - a[1]);
+  return { category, tags: shown.slice(0, MAX_TAGS).map(([tag]) => tag), ...scoreMoods(strengths, TAG_WEIGHTS) };
 }

@@ -1,0 +1,36 @@
+// The words that tell what an event is. They describe events, never people: no entry is a word for how someone feels.
+//
+// Each tag lists its phrases by how far they can be trusted: `sure` names the thing, `likely` usually means it, and `hint` needs company.
+// A `broad` tag ("concert") gives way to a precise one. A `style` ("jazz") may also be the subject of a book or a film.
+// A `side` says whether the music is loud or hushed.
+import { AUDIENCE } from "./audience.js";
+import { FOOD, MARKET, OTHER, SPORT, WORKSHOP } from "./doing.js";
+import { TALK, TOUR } from "./ideas.js";
+import { MUSIC, NIGHTLIFE } from "./music.js";
+import { EITHER, INDOORS, OUTDOORS } from "./places.js";
+import { CINEMA, EXHIBITION, THEATRE } from "./stage.js";
+
+/** What happens, by the id of its category. */
+const ACTIVITIES = {
+  music: MUSIC,
+  nightlife: NIGHTLIFE,
+  theatre: THEATRE,
+  cinema: CINEMA,
+  exhibition: EXHIBITION,
+  talk: TALK,
+  tour: TOUR,
+  workshop: WORKSHOP,
+  food: FOOD,
+  market: MARKET,
+  sport: SPORT,
+  other: OTHER,
+};
+
+const GROUPS = { ...ACTIVITIES, audience: AUDIENCE, outdoors: OUTDOORS, indoors: INDOORS, place: EITHER };
+
+/** Every tag by its id, with its `group`, and whether that group is a category. */
+export const TAGS = Object.fromEntries(
+  Object.entries(GROUPS).flatMap(([group, tags]) =>
+    Object.entries(tags).map(([id, tag]) => [id, { ...tag, group, isActivity: group in ACTIVITIES }]),
+  ),
+);

@@ -1,0 +1,79 @@
+export const THEATRE = {
+  show: {
+    broad: true,
+    sure: `spettacolo, uno spettacolo, lo spettacolo, (va|andra|porta|portano|torna) in scena, one (man|woman) show`,
+    likely: `spettacoli, in scena, di e con, performance, performativ(o|a|e), fuori cartellone, messa in scena`,
+    hint: `show, sul palco, palcoscenico, cartellone, replic(a|he), spettator(e|i), performer, on stage, scena, stagione`,
+  },
+  play: {
+    sure: `(spettacolo|spettacoli|stagione|rassegna|compagnia|rappresentazione|piece|adattamento|opera|serata|festival|performance) teatral(e|i), prosa,
+      spettacol(o|i) di (teatro|narrazione), drammaturgia, monolog(o|hi), atto unico, (due|tre) atti, filodrammatica, teatro (civile|di narrazione|d attore),
+      commedia dell arte, stage play, theaterstuck, a teatro, festival (di|del) teatro`,
+    likely: `teatral(e|i), regia, piece, shakespeare, pirandello, goldoni, moliere, cechov, de filippo, sofocle, euripide, beckett, disegno luci, theatre, theater`,
+    hint: `teatro, compagnia, attor(e|i), attric(e|i), tragedia, dramma, interpretat(o|a), recitazione, costumi, scenografi(a|e), liberamente (tratto|ispirato)`,
+  },
+  farce: {
+    sure: `commedi(a|e) (brillante|brillanti|dialettale|dialettali|in dialetto|comica), (teatro|rassegna|compagnia|spettacolo|spettacoli) dialettal(e|i),
+      teatro in (dialetto|vernacolo)`,
+    likely: `commedi(a|e), farsa, dialettal(e|i), vernacolo`,
+  },
+  comedy: {
+    sure: `stand up, standup, comedy, comedian(s|), cabaret, cabarettist(a|i), kabarett, (spettacolo|monologo|serata|show|duo|teatro) comic(o|a), zelig,
+      improvvisazione teatrale, match di improvvisazione, improv, (il|del|dei|i) comic(o|i), burlesque,
+      pizzocchi, giacobazzi, paolo cevoli, angelo pintus, andrea pucci, enrico brignano, angelo duro, max angioni, maurizio battista, luca ravenna,
+      edoardo ferrario, francesco de carlo, giorgio montanini, filippo giardina, michela giraud, valerio lundini, katia follesa, teresa mannino,
+      virginia raffaele, geppi cucciari, debora villa, maurizio lastrico, ale e franz, enrico bertolino, paolo migone, raul cremona, antonio ornano,
+      giovanni vernia, max giusti, paolo ruffini, giorgio panariello, checco zalone, alessandro siani, gabriele cirilli, gene gnocchi, maria pia timo,
+      porcelli safonov, stefano rapone, daniele tinti, eleazaro rossi, filippo caccamo, barbara foria, leonardo manera, dario vergassola, oblivion`,
+    likely: `comic(o|a|i), comicita, risate, da ridere, umorismo, satira, varieta, sketch, gag`,
+    hint: `esilarant(e|i), ridere, umoristic(o|a), irriverente`,
+  },
+  musical: { sure: `musical, commedia musicale, operett(a|e), teatro canzone`, hint: `broadway` },
+  opera: {
+    sure: `opera (lirica|buffa|in forma), stagione (d |)opera, stagione lirica, melodramma, traviata, rigoletto, la boheme, turandot, madama butterfly, nabucco,
+      barbiere di siviglia, nozze di figaro, cavalleria rusticana, il trovatore, cosi fan tutte, don pasquale`,
+    likely: `libretto, tosca, aida, lirica, flauto magico, operistic(o|a|i)`,
+  },
+  "dance-show": {
+    sure: `(spettacolo|spettacoli|stagione|rassegna|festival|gala|saggio|saggi|performance|compagnia) (di|della) danza, ballett(o|i), ballet, teatro danza, teatrodanza,
+      danza (contemporanea|urbana|classica), (contemporary|modern) dance, dance (show|performance|company), lago dei cigni, schiaccianoci`,
+    likely: `danza, coreografi(a|e|co|ca), coreograf(o|a), danzator(e|i), danzatric(e|i), ballerin(o|a|i|e), flamenco, videodanza`,
+    hint: `dance, danzare`,
+  },
+  circus: {
+    sure: `circo, circus, cirque, circens(e|i), clown, clownerie, giocoleria, giocolier(e|i), illusionis(ta|mo), mentalist(a|i), spettacol(o|i) di magia,
+      magic show, prestigiatore, (artisti|arte|teatro) di strada, busker(s|)`,
+    likely: `acrobat(a|i|ica|ico|ici|iche), acrobazie, trampolieri, funambol(o|i), bolle di sapone, mangiafuoco`,
+  },
+  puppets: {
+    sure: `burattin(i|o|aio|ai), marionett(e|a), puppet(s|), teatro (di figura|d ombre|dei pupi), opera dei pupi`,
+    likely: `pupazzi, fagiolino, sganapino`,
+  },
+};
+
+export const CINEMA = {
+  film: {
+    sure: `proiezion(e|i), screening(s|), cineforum, cineclub, cortometraggi(o|), lungometraggi(o|), (rassegna|festival) cinematografic(a|o), film festival,
+      (rassegna|festival) (di|del) (cinema|film), cinema (all aperto|sotto le stelle|in piazza|estivo|muto), stelle del cinema, (versione|lingua) originale,
+      sottotitol(i|ato|ata), un film di, il film, film d animazione, movie night, drive in, cineconcerto, kino`,
+    likely: `film(s|), cinema, movie(s|), pellicol(a|e), proiettat(o|a|i), grande schermo, corti`,
+    hint: `cinematografic(o|a|i|he), regist(a|i), oscar, cineteca`,
+  },
+  documentary: { sure: `documentari(o|), docufilm, docu film, documentar(y|ies)` },
+};
+
+export const EXHIBITION = {
+  exhibition: {
+    sure: `mostr(a|e), exhibition(s|), ausstellung, esposizion(e|i), (percorso|progetto|evento) espositivo, installazion(e|i), videoinstallazion(e|i),
+      (la|una) personale, personale di, (solo|group) show, (e|sara|restera|rimarra) visitabile`,
+    likely: `espost(e|i), espon(e|gono), espositiv(o|a|i|e), retrospettiva, antologica, installation, opere di, visitabile, on display, presep(e|i), biennale`,
+    hint: `opere, dipinti, scultur(a|e), fotografi(a|e|che), disegni, acquerelli, incisioni, quadri, paintings, photograph(s|y), allestimento, collezion(e|i),
+      pittura, pittor(e|i), arte contemporanea, orari di apertura, collettiva, tele, reperti, capolavori, scatti`,
+  },
+  opening: { sure: `vernissage, finissage, inaugurazione (della |)mostra`, likely: `opening, inaugurazione` },
+  "open-doors": {
+    sure: `apertur(a|e) (straordinari(a|e)|seral(e|i)), notte (europea |)dei musei, (domenica|notte) al museo, musei aperti, visit(a|e) liber(a|e), mediazione di sala,
+      giornata internazionale dei musei, open studio`,
+    likely: `porte aperte, giornate europee del patrimonio, ingresso gratuito al museo`,
+  },
+};

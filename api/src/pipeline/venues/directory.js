@@ -1,0 +1,34 @@
+// Each city's known places, from lists/<city id>.csv.
+import fs from "node:fs";
+import { parse } from "csv-parse/sync";
+import { CITY_IDS } from "#core";
+import { indexPhrases } from "../tag/phrases.js";
+import { readAddress } from "./address.js";
+
+const split = (cell, separator) => cell.split(separator).filter(Boolean);
+
+function readList(cityId) {
+  return parse(fs.readFileSync(new URL(`lists/${cityId}.csv`, import.meta.url)), { columns: true }).map((row) => ({
+    name: row.name,
+    lat: Number(row.lat),
+    lon: Number(row.lon),
+    addresses: split(row.addresses, "|"),
+    spellings: split(row.spellings, "|"),
+    character: split(row.character, " "),
+    summer: split(row.summer, " "),
+  }));
+}
+
+function indexList(venues) {
+  const byAddress = new Map();
+  for (const venue of venues) {
+    for (const key of venue.addresses.map((address) => readAddress(address).keys[0])) byAddress.set(key, [...(byAddress.get(key) ?? []), venue]);
+  }
+  const byName = indexPhrases(venues.flatMap((venue) => [venue.name, ...venue.spellings].map((name) => [name, venue])));
+  return { venues, byAddress, byName };
+}
+
+const DIRECTORIES = new Map(CITY_IDS.map((cityId) => [cityId, indexList(readList(cityId))]));
+
+/** A city's `venues`, with the indexes `byAddress` and `byName`. */
+export const directoryOf = (cityId) => DIRECTORIES.get(cityId) ?? indexList([]);
