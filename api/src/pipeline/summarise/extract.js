@@ -4,17 +4,13 @@ import { groupByLanguage } from "./languages.js";
 import { pickSentences } from "./pick.js";
 import { sentencesOf } from "./sentences.js";
 
-/** What an event is about comes early, and the rest of a very long text is its programme. */
-const CHARACTERS_READ = 20_000;
-
 /** A language with less than this share of the text is a quotation, not a translation. */
 const SMALLEST_SHARE = 0.2;
 
 function summariesOf(text, usualLanguage) {
   if (!text || text.length <= LIMITS.excerpt) return [];
-  const read = text.slice(0, CHARACTERS_READ);
-  return [...groupByLanguage(sentencesOf(read), usualLanguage)]
-    .filter(([language, sentences]) => Language.options.includes(language) && sentences.join(" ").length >= SMALLEST_SHARE * read.length)
+  return [...groupByLanguage(sentencesOf(text), usualLanguage)]
+    .filter(([language, sentences]) => Language.options.includes(language) && sentences.join(" ").length >= SMALLEST_SHARE * text.length)
     .map(([language, sentences]) => ({ language, text: pickSentences(sentences), kind: "extract" }))
     .filter((summary) => summary.text);
 }

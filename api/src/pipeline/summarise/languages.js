@@ -1,6 +1,5 @@
 // Sorts the sentences of a description by language, since a listing may repeat itself in English.
-const DATA_SET = "extrasmall";
-const { eld } = await import(`eld/${DATA_SET}`);
+import { eld } from "eld/extrasmall";
 
 const detector = eld.newInstance();
 // The other three are told apart only so that their text is never offered as Italian or English.
@@ -10,7 +9,8 @@ detector.setLanguageSubset(["it", "en", "fr", "de", "es"]);
 const PLAIN_WORD = /(?<![\p{L}'’])\p{Ll}[\p{Ll}'’]*/gu;
 const FEWEST_PLAIN_WORDS = 6;
 
-function evidentLanguage(text) {
+/** The language of a text, or null when it is too short to tell. */
+export function evidentLanguage(text) {
   const plain = text.match(PLAIN_WORD) ?? [];
   if (plain.length < FEWEST_PLAIN_WORDS) return null;
   const result = detector.detect(plain.join(" "));

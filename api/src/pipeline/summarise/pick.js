@@ -2,30 +2,36 @@
 import { LIMITS } from "#core";
 import { isBoilerplate } from "./boilerplate.js";
 import { hasEndMark } from "./sentences.js";
-import { countWords, wordsOf } from "./words.js";
+import { countWords, MAX_SUMMARY_CHARACTERS, wordsOf } from "./words.js";
 
-const FEWEST_WORDS = 5;
+const FEWEST_PLAIN_WORDS = 4;
 const FEWEST_SUMMARY_WORDS = 10;
 
 /** Shorter words are mostly grammar, and cutting here joins singular and plural. */
 const STEM = /\p{L}{5}(?=\p{L})/gu;
 
 const NAMES_THE_EVENT =
-  /\b(?:concert|spettacol|mostra|esposizion|laborator|incontr[oi]|visit[ae]|festival|rassegna|presenta|raccont|dedicat|percors|passeggiat|proiezion|serata|exhibition|workshop|show|tour|performance|explores)/i;
+  /\b(?:concert|spettacol|mostra|esposizion|laborator|incontr[oi]|visit[ae]|festival|rassegna|presenta|raccont|dedicat|percors|passeggiat|proiezion|serata|organizzano|exhibition|workshop|show|tour|performance|explores)/i;
 
 /** It makes sense only after the sentence before it. */
 const LEANS_BACK =
-  /^(?:e|ed|ma|però|inoltre|infine|poi|così|quindi|invece|anche|oppure|perché|eppure|infatti|tuttavia|allora|quest[oaie]|lui|lei|ess[oaie]|l[ie] ha|il suo|la sua|i suoi|le sue|a seguire|tra questi|and|but|also|then|however|these|he|she|his|her|they)[ ,]/i;
+  /^(?:e|ed|ma|però|inoltre|infine|poi|così|quindi|invece|anche|oppure|perché|eppure|infatti|tuttavia|allora|quest[oaie]|lui|lei|ess[oaie]|ha|hanno|si è|attualmente|l[ie] ha|il suo|la sua|i suoi|le sue|a seguire|tra questi|and|but|also|then|however|these|he|she|his|her|they)[ ,]/i;
 
 const share = (words, pattern) => words.filter((word) => pattern.test(word)).length / words.length;
 const stemsOf = (text) => new Set(wordsOf(text.toLowerCase()).flatMap((word) => word.match(STEM)?.[0] ?? []));
 
+/** Headings, cast lists and timetables are mostly capitals and figures, or lines that a feed has glued together: "RossiLuci". */
+function isProse({ text, words }) {
+  const plain = words.filter((word) => /^\P{L}?\p{Ll}[\p{Ll}-]*(?:['’]|\P{L}{0,5}$)/u.test(word)).length;
+  if (plain < FEWEST_PLAIN_WORDS || plain / words.length < (hasEndMark(text) ? 0.4 : 0.6)) return false;
+  const glued = new Set(words.filter((word) => /\p{Ll}{3}\p{Lu}\p{Ll}{3}/u.test(word)));
+  return glued.size < 3 && !text.endsWith(":") && !/^\p{Ll}+[ ,]/u.test(text);
+}
+
 function candidatesOf(sentences) {
   const candidates = [...new Set(sentences)]
     .map((text, place) => ({ text, place, words: wordsOf(text), stems: stemsOf(text) }))
-    // Headings, cast lists and timetables are mostly capitals and figures.
-    .filter(({ text, words }) => words.length >= FEWEST_WORDS && share(words, /^\P{L}?\p{Ll}/u) >= (hasEndMark(text) ? 0.4 : 0.6))
-    .filter(({ text }) => !text.endsWith(":") && !/^\p{Ll}+[ ,]/u.test(text) && !isBoilerplate(text));
+    .filter((candidate) => isProse(candidate) && !isBoilerplate(candidate.text));
 
   const spread = new Map();
   for (const { stems } of candidates) for (const stem of stems) spread.set(stem, (spread.get(stem) ?? 0) + 1);
@@ -34,12 +40,12 @@ function candidatesOf(sentences) {
     const { text, words, stems } = candidate;
     const onTopic = [...stems].filter((stem) => spread.get(stem) > 1).length / (stems.size || 1);
     const score =
-      2 / (1 + order / 2) +
+      2.6 / (1 + order / 2) +
       onTopic +
       Math.min(words.length, 20) / 20 +
       (NAMES_THE_EVENT.test(text) ? 0.7 : 0) -
-      (hasEndMark(text) ? 0 : 0.8) -
-      (text.endsWith("?") ? 1.2 : 0) -
+      (hasEndMark(text) ? 0 : Math.min(0.8 + order / 2, 2)) -
+      (/(?:\?|…|\.\.\.)$/.test(text) ? 1.6 : 0) -
       4 * share(words, /\d/);
     return { ...candidate, score, leansBack: LEANS_BACK.test(text) };
   });
@@ -48,34 +54,49 @@ function candidatesOf(sentences) {
 /** Cuts an over-long sentence at its last pause within the limit, and shows the cut. */
 function shortened({ words }) {
   const kept = words.slice(0, LIMITS.summaryWords);
-  const pause = kept.findLastIndex((word) => /[,;:]$/.test(word));
-  const text = (pause >= LIMITS.summaryWords / 2 ? kept.slice(0, pause + 1) : kept).join(" ");
-  return `${text.replace(/[,;:]$/, "")}…`;
+  const pause = kept.findLastIndex((word, index) => /[,;:]$/.test(word) || /^[-–—(«“]/.test(words[index + 1]));
+  const last = pause >= LIMITS.summaryWords / 2 ? pause : kept.findLastIndex((word) => word.length > 5);
+  return `${kept
+    .slice(0, last + 1)
+    .join(" ")
+    .replace(/[,;:]$/, "")}…`;
+}
+
+/** One sentence out of a longer quotation has half of its marks. */
+function withoutLoneQuotes(text) {
+  const count = (marks) => text.match(marks)?.length ?? 0;
+  const unclosed = count(/[“«]/g) - count(/[”»]/g);
+  if (unclosed > 0) return text.replace(/^[“«] ?/, "");
+  return unclosed < 0 ? text.replace(/[”»](?=\.?$)/, "") : text;
 }
 
 const punctuated = (text) => (hasEndMark(text) ? text : `${text.replace(/[,;]$/, "")}.`);
 
 const repeats = (candidate, other) => [...candidate.stems].filter((stem) => other.stems.has(stem)).length > 0.6 * candidate.stems.size;
 
-/** Gives the best sentences in their own order, within the word limit, or null when the text says too little about the event. */
-export function pickSentences(sentences) {
+function bestSentences(sentences) {
   const ranked = candidatesOf(sentences).sort((a, b) => b.score - a.score);
   const best = ranked.find(({ leansBack }) => !leansBack);
-  if (!best) return null;
+  if (!best) return "";
   if (best.words.length > LIMITS.summaryWords) return shortened(best);
 
-  const picked = [];
-  let room = LIMITS.summaryWords;
+  const picked = [best];
+  let room = LIMITS.summaryWords - best.words.length;
   for (const candidate of ranked) {
-    if (candidate.words.length > room || picked.some((other) => repeats(candidate, other))) continue;
+    if (candidate === best || candidate.words.length > room || picked.some((other) => repeats(candidate, other))) continue;
     const followsOn = picked.some(({ place }) => place === candidate.place - 1);
-    if (!followsOn && (candidate.leansBack || candidate.score < best.score / 2)) continue;
+    if ((candidate.leansBack && !followsOn) || candidate.score < best.score * (followsOn ? 0.2 : 0.4)) continue;
     picked.push(candidate);
     room -= candidate.words.length;
   }
-  const summary = picked
+  return picked
     .sort((a, b) => a.place - b.place)
-    .map(({ text }) => punctuated(text))
+    .map(({ text }) => punctuated(withoutLoneQuotes(text)))
     .join(" ");
-  return countWords(summary) >= FEWEST_SUMMARY_WORDS ? summary : null;
+}
+
+/** Gives the best sentences in their own order, within the word limit, or null when the text says too little about the event. */
+export function pickSentences(sentences) {
+  const summary = bestSentences(sentences);
+  return countWords(summary) >= FEWEST_SUMMARY_WORDS && summary.length <= MAX_SUMMARY_CHARACTERS ? summary : null;
 }

@@ -9,11 +9,11 @@ const ABBREVIATIONS = new Set(
 const OPENING_MARKS = /^[("'“‘«[]+/;
 const ENDS_SENTENCE = /[.!?…][)"'”’»\]]{0,3}$/;
 const STARTS_SENTENCE = /^[("'“‘«[]{0,3}[\p{Lu}\d]/u;
-const INITIALS = /^(?:\p{L}{1,4}['’])?(?:\p{L}\.){1,6}$/u;
+const INITIALS = /^(?:\p{L}{1,4}['’](?=\p{Lu}))?(?:\p{L}\.){1,6}$/u;
 const BULLET = /^(?:[-–—•*·>▪►→]+|\d{1,2}[).])\s*(?=\D)/;
 
-/** Where a feed's tags were stripped, one sentence runs into the next: "di Roma.Otto giorni". */
-const GLUED = /(?<=[\p{Ll}\d]{2}[)"”’»]?[.!?…][)”»]?)(?=[“«]?\p{Lu}[\p{Ll}'’ ])/gu;
+/** A press release opens with its place and date: "Bologna, 3 marzo 2025 – ". */
+const DATELINE = /^\p{Lu}\p{Ll}{2,20}, \d\d? \p{L}{4,9} \d{4} ?[-–—] /u;
 
 function isAbbreviation(word) {
   const bare = word.replace(OPENING_MARKS, "");
@@ -26,12 +26,12 @@ const marks = (word, pattern) => word.match(pattern)?.length ?? 0;
 const LONGEST_QUOTED_TITLE = 12;
 
 function sentencesOfLine(line) {
-  const words = wordsOf(line.trim().replace(BULLET, "").replace(GLUED, " "));
+  const words = wordsOf(line.trim().replace(BULLET, "").replace(DATELINE, ""));
   const sentences = [];
   let start = 0;
   let quotedUntil = -1;
   words.forEach((word, index) => {
-    const opened = marks(word, /[(“«]|^["'‘](?=\p{L})/gu) - marks(word, /[)”»]|["'’](?=\p{P}*$)/gu);
+    const opened = marks(word, /[(“«]|^["'‘](?=\p{L})/gu) - marks(word, /[)”»]|["'’](?=\p{P}{0,3}$)/gu);
     if (opened > 0) quotedUntil = index + LONGEST_QUOTED_TITLE;
     if (opened < 0) quotedUntil = -1;
     const last = index === words.length - 1;
