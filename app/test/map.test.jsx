@@ -8,12 +8,10 @@ import { useNotices } from "@/stores/notices";
 
 jest.mock("@/components/map/files", () => ({ loadMapFiles: jest.fn() }));
 jest.mock("@/services/location", () => ({ coarsePosition: jest.fn() }));
-jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 
 const event = { city_id: "bologna", lat: 44.495, lon: 11.345, venue_name: "Sala di Prova", address: null };
 const webView = () => screen.UNSAFE_getByType("WebView").props;
 const scene = () => JSON.parse(webView().source.html);
-const showMe = async () => fireEvent.press(await screen.findByLabelText("Centre the map on my position"));
 
 beforeEach(async () => {
   await i18n.changeLanguage("en");
@@ -42,7 +40,7 @@ test.each([
 ])("a position of %j leaves the map on the pin, and says why", async (position, message) => {
   coarsePosition.mockResolvedValue(position);
   render(<EventMap event={event} />);
-  await showMe();
+  fireEvent.press(await screen.findByLabelText("Centre the map on my position"));
   await waitFor(() => expect(useNotices.getState().toast?.message).toMatch(message));
   expect(scene().you).toBeNull();
 });

@@ -1,7 +1,8 @@
 import fs from "node:fs";
 import path from "node:path";
+import { fileURLToPath } from "node:url";
 
-export const PACKS_DIR = path.resolve(import.meta.dirname, "../../../app/assets/map/packs");
+export const PACKS_DIR = fileURLToPath(new URL("../../../app/assets/map/packs", import.meta.url));
 
 /** A file at the top of the web build. The map's frame inherits the site's Content-Security-Policy, which must allow its script by this hash. */
 export const SCRIPT_HASH_FILE = "map-script-hash.txt";

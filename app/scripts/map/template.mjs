@@ -12,7 +12,7 @@ const read = (file) =>
     .readFileSync(file, "utf8")
     .replaceAll("\r\n", "\n")
     .replace(/^\/\/# sourceMappingURL=.*$/m, "");
-const own = (name) => read(path.join(import.meta.dirname, "page", name));
+const own = (name) => read(new URL(`page/${name}`, import.meta.url));
 
 /** The map's one HTML page, with a slot for the scene, and the hash by which a Content-Security-Policy can allow its one script. */
 export function pageTemplate() {

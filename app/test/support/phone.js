@@ -7,3 +7,4 @@ jest.mock("react-native-keyboard-controller", () => require("react-native-keyboa
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), createURL: (path) => `moodevents:/${path}` }));
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));

@@ -6,11 +6,12 @@ const centre = you ?? pin;
 
 const PIN_SIZE = L.point(30, 40);
 const PIN_SVG = `<svg viewBox="0 0 30 40"><path d="M15 39C9 30 2 24 2 15a13 13 0 0 1 26 0c0 9-7 15-13 24z"/><circle cx="15" cy="15" r="5"/></svg>`;
-const MOST_PLACES = 5;
+const MOST_PLACES = 4;
+const LONGEST_PLACE_NAME = 30;
 
-// Natural Earth's coast is up to a kilometre out. Near it the view stays wide, and land is drawn this far around the coast and every venue.
+// Natural Earth's coast is up to a kilometre out. Near it the view stays wide, and land is drawn this far around the coast and each marked place.
 const COAST_SLACK_M = 350;
-const COAST_ZOOM = 12;
+const COAST_ZOOM = 13;
 const COAST_NEAR_M = 4000;
 
 for (const [name, colour] of Object.entries(colours)) document.body.style.setProperty(`--${name}`, colour);
@@ -20,7 +21,10 @@ const metresPerPixel = (map) => map.distance(map.containerPointToLatLng([0, 0]),
 
 /** The closest zoom, from `closest` down to `widest`, at which a view of the centre also holds `point`. */
 function zoomHolding(map, point, closest, widest) {
-  const room = map.getSize().divideBy(2).subtract([32, PIN_SIZE.y]);
+  const room = map
+    .getSize()
+    .divideBy(2)
+    .subtract([32, point === pin ? PIN_SIZE.y : 20]);
   for (let zoom = closest; zoom > widest; zoom -= 1) {
     if (room.contains(map.project(point, zoom).subtract(map.project(centre, zoom)))) return zoom;
   }
@@ -47,7 +51,8 @@ function streetNames(map, reach) {
   const along = new protomapsL.LineLabelSymbolizer({ font, fill: colours.text, stroke: colours.street, width: 3, position, repeatDistance: 8 });
   const space = freeSpace(map);
   const origin = map.getPixelOrigin();
-  const isFree = ({ minX, minY, maxX, maxY }) => space.holds(box(minX - origin.x, minY - origin.y, maxX - origin.x, maxY - origin.y));
+  // The renderer's boxes are twice as tall as the text.
+  const isFree = ({ minX, minY, maxX, maxY }) => space.holds(box(minX - origin.x, minY - origin.y, maxX - origin.x, maxY - origin.y).pad(-0.3));
   const offCentre = ({ bboxes }) => {
     const { minX, minY } = bboxes[bboxes.length >> 1];
     return map.project(centre).distanceTo([minX, minY]);
@@ -104,15 +109,16 @@ function addMark(map, point, className, label = document.createElement("span")) 
 function addPlace(map, space, place, className) {
   const { x, y } = map.latLngToContainerPoint(place);
   const dot = box(x - 6, y - 6, x + 6, y + 6);
+  const isCity = className === "landmark";
   // A city keeps its name even when the pin stands on its centre.
-  if (className === "landmark" ? !map.getBounds().contains(place) : !space.holds(dot)) return false;
+  if (isCity ? !map.getBounds().contains(place) : !space.holds(dot)) return false;
 
   const label = document.createElement("span");
   label.textContent = place.name;
-  const mark = addMark(map, place, className, label);
+  const mark = addMark(map, place, space.holds(dot) ? className : `${className} covered`, label);
   const { offsetWidth: width, offsetHeight: height } = label;
   const boxAt = ([left, top]) => box(x + left, y + top, x + left + width, y + top + height);
-  const sides = [6, 20].flatMap((gap) => [
+  const sides = (isCity ? [6, 20] : [6]).flatMap((gap) => [
     [gap, -height / 2],
     [-gap - width, -height / 2],
     [-width / 2, gap],
@@ -124,7 +130,7 @@ function addPlace(map, space, place, className) {
     return false;
   }
   Object.assign(label.style, { left: `${side[0]}px`, top: `${side[1]}px` });
-  space.taken.push(dot, boxAt(side).pad(0.1));
+  space.taken.push(dot.pad(0.5), boxAt(side).pad(0.1));
   return true;
 }
 
@@ -156,15 +162,15 @@ function drawOverview(map, scale, { land, landmarks, places }) {
   map.getContainer().classList.add("overview");
   map.setView(centre, zoomHolding(map, you ? pin : cityCentre, byCoast ? COAST_ZOOM : 14, 7));
 
-  drawLand(map, land, [pin, ...places]);
-  drawRings(map, scale.getContainer().firstChild.offsetWidth * metresPerPixel(map));
-
   const space = freeSpace(map);
   for (const landmark of landmarks) addPlace(map, space, landmark, "landmark");
-  let shown = 0;
-  for (const place of places) {
-    if (shown < MOST_PLACES && addPlace(map, space, place, "place")) shown += 1;
+  const marked = [];
+  for (const place of places.filter(({ name }) => name.length <= LONGEST_PLACE_NAME)) {
+    if (marked.length < MOST_PLACES && addPlace(map, space, place, "place")) marked.push(place);
   }
+
+  drawLand(map, land, [pin, ...marked]);
+  drawRings(map, scale.getContainer().firstChild.offsetWidth * metresPerPixel(map));
 }
 
 let current;

@@ -44,6 +44,10 @@ body,
   background: var(--pin);
 }
 
+.mark.covered::before {
+  content: none;
+}
+
 .mark.you::before {
   inset: -9px;
   width: 18px;
@@ -55,12 +59,9 @@ body,
 
 .mark span {
   position: absolute;
-  max-width: 150px;
-  overflow: hidden;
   padding: 0 2px;
   font-size: 11px;
   line-height: 16px;
-  text-overflow: ellipsis;
   white-space: nowrap;
   text-shadow:
     0 0 2px var(--land),
