@@ -1,6 +1,6 @@
 // From the text of a file or a feed to Draft events, with a report of what was left out or mended.
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { addDays, CITY_IDS, cityById, italianDay } from "#core";
+import { CITY_IDS, cityById, DAY_MS } from "#core";
 import { UserError } from "../errors.js";
 import { FORMATS } from "./formats/index.js";
 import { storableId } from "./normalise/ids.js";
@@ -8,6 +8,7 @@ import { draftsOf } from "./normalise/index.js";
 import { READ_LIMITS } from "./normalise/limits.js";
 import { Skip, SKIP_REASONS, SOUND_SKIPS } from "./normalise/reasons.js";
 
+export { joinGancio } from "./formats/gancio.js";
 export { NOTE_KINDS, SKIP_REASONS } from "./normalise/reasons.js";
 
 export const FORMAT_IDS = Object.keys(FORMATS);
@@ -32,7 +33,6 @@ function openFile(text, format, context) {
   if (/^\s*<(?:!doctype|html|\?xml)/i.test(text)) throw new UserError(`The file is a web page or XML, not the ${format} format.`);
   const file = FORMATS[format](text.replace(/^\ufeff/, ""), context);
   if (file.rows.length === 0) throw new UserError("The file is empty: it lists no events.");
-  if (file.rows.length > READ_LIMITS.rows) throw new UserError(`The file has more than ${READ_LIMITS.rows} rows.`);
   return file;
 }
 
@@ -64,7 +64,7 @@ export async function readSource({ text, format, city, now, baseUrl, onProgress 
   if (!cityById(city)) throw new UserError(`Unknown city "${city}". Use one of ${CITY_IDS.join(", ")}.`);
   const notes = {};
   const note = (kind) => void (notes[kind] = (notes[kind] ?? 0) + 1);
-  const context = { city: cityById(city), now, horizon: addDays(italianDay(now), READ_LIMITS.recurrenceDays), baseUrl, note };
+  const context = { city: cityById(city), now, horizon: now + READ_LIMITS.recurrenceDays * DAY_MS, baseUrl, note };
   const file = openFile(text, format, context);
 
   const events = new Map();
@@ -96,5 +96,5 @@ export async function readSource({ text, format, city, now, baseUrl, onProgress 
     throw new UserError(`No row can be read as the ${format} format. Row ${row}: ${SKIP_REASONS[reason]}${detail && ` (${detail})`}.`);
   }
   onProgress?.({ done: file.rows.length, total: file.rows.length });
-  return { events: [...events.values()], skipped, notes, lastDay: file.lastDay ?? null, seenIds: [...seenIds] };
+  return { events: [...events.values()], skipped, notes, lastDay: file.lastDay?.() ?? null, seenIds: [...seenIds] };
 }

@@ -21,8 +21,8 @@ function coordinatesOf({ coordinate, lat, lon }) {
 }
 
 export function readBologna(text) {
-  const { records } = readRecords(text, { columns: COLUMNS, required: ["title", "start"] });
-  const readDate = dateReader(records.flatMap(({ fields }) => [cellOf(fields.start), cellOf(fields.end)]));
+  const { rows } = readRecords(text, { columns: COLUMNS, required: ["title", "start"] });
+  const readDate = dateReader(rows.flatMap(({ fields }) => [cellOf(fields.start), cellOf(fields.end)]));
   // A spreadsheet adds "00:00:00" to a date, which is no time of day.
   const readDay = (value, column) => (cellOf(value) ? { day: readDate(cellOf(value), column).day } : null);
 
@@ -49,5 +49,5 @@ export function readBologna(text) {
     },
   ];
 
-  return { rows: records.map((record) => ({ ...record, id: cellOf(record.fields.id) })), listingsOf };
+  return { rows, listingsOf };
 }

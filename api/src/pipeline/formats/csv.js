@@ -1,7 +1,7 @@
 // CSV as spreadsheets save it: any common separator, any line end, and perhaps a title above the header.
 import { parse } from "csv-parse/sync";
 import { UserError } from "../../errors.js";
-import { READ_LIMITS } from "../normalise/limits.js";
+import { checkRowCount, READ_LIMITS } from "../normalise/limits.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const LINES_ABOVE_HEADER = 30;
@@ -25,7 +25,7 @@ function recordsOf(text, { above, delimiter }) {
   let line = above.length + 1;
   const keep = (cells, { lines }) => {
     if (cells.some((cell) => cell.trim())) records.push({ line, cells });
-    if (records.length > READ_LIMITS.rows + 1) throw new UserError(`The file has more than ${READ_LIMITS.rows} rows.`);
+    checkRowCount(records.length - 1);
     line = above.length + lines + 1;
     return null;
   };

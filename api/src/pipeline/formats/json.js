@@ -1,6 +1,5 @@
 import { UserError } from "../../errors.js";
-import { READ_LIMITS } from "../normalise/limits.js";
-import { Skip } from "../normalise/reasons.js";
+import { checkRowCount, READ_LIMITS } from "../normalise/limits.js";
 
 export const looksLikeJson = (text) => /^\s*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/.test(text);
 
@@ -16,9 +15,10 @@ export function listIn(data, keys, expected) {
   return list;
 }
 
-export function objectRow(value) {
-  if (!isObject(value)) throw new Skip("broken_row", "not a JSON object");
-  return value;
+/** A list's items as `{row, fields, fault}`, counted from 1. */
+export function rowsOf(list) {
+  checkRowCount(list.length);
+  return list.map((value, index) => ({ row: index + 1, fields: isObject(value) ? value : {}, fault: !isObject(value) && "not a JSON object" }));
 }
 
 // JSON.parse would build every one of a hostile file's millions of brackets before anything could refuse it.

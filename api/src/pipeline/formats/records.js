@@ -1,8 +1,7 @@
 // A JSON array or a CSV file, as records under a format's own column names.
 import { UserError } from "../../errors.js";
-import { READ_LIMITS } from "../normalise/limits.js";
 import { readCsv } from "./csv.js";
-import { isObject, listIn, looksLikeJson, parseJson, textOf } from "./json.js";
+import { listIn, looksLikeJson, parseJson, rowsOf, textOf } from "./json.js";
 
 // What spreadsheets and database exports write in an empty cell.
 const NO_VALUE = /^(?:null|none|nan|nat|n\/a|#n\/[ad]|n\.d\.|\\n|-+|–|—)$/i;
@@ -18,8 +17,7 @@ function readJson(text) {
   const list = listIn(data, ["results", "events"], "a list of events");
   if (data.total_count > list.length)
     throw new UserError(`The file is one page, with ${list.length} of ${data.total_count} listings. Use the full export.`);
-  if (list.length > READ_LIMITS.rows) throw new UserError(`The file has more than ${READ_LIMITS.rows} rows.`);
-  return list.map((value, index) => ({ row: index + 1, fields: isObject(value) ? value : {}, fault: !isObject(value) && "not a JSON object" }));
+  return rowsOf(list);
 }
 
 /** A cell as text, where a word for "no value" is none. */
@@ -29,7 +27,7 @@ export const cellOf = (value) => textOf(value).replace(NO_VALUE, "");
 export const itemsOf = (value) => (Array.isArray(value) ? value : cellOf(value).split(/[,;|\n]/)).map(cellOf).filter(Boolean);
 
 /**
- * `{records: [{row, fields, fault}], unknown}`. `columns` gives each column's other names, and `unknown` lists the names that are none of them.
+ * `{rows: [{row, id, fields, fault}], unknown}`. `columns` gives each column's other names, and `unknown` lists the names that are none of them.
  * Case, accents, spaces and punctuation in a name make no difference.
  */
 export function readRecords(text, { columns, required }) {
@@ -43,10 +41,10 @@ export function readRecords(text, { columns, required }) {
       if (!met.has(name)) met.set(name, columnOf(name));
       if (met.get(name)) fields[met.get(name)] ??= value;
     }
-    record.fields = fields;
+    Object.assign(record, { fields, id: cellOf(fields.id) });
   }
   const found = new Set(met.values());
   const missing = required.filter((column) => !found.has(column));
   if (records.length > 0 && missing.length > 0) throw new UserError(`No row has ${missing.join(" or ")}. Is the file in another format?`);
-  return { records, unknown: [...met.keys()].filter((name) => name.trim() && !met.get(name)) };
+  return { rows: records, unknown: [...met.keys()].filter((name) => name.trim() && !met.get(name)) };
 }

@@ -1,6 +1,6 @@
 // Anyone's own list of events, as a JSON array or a CSV file.
 import { Skip } from "../normalise/reasons.js";
-import { momentKey } from "../normalise/times.js";
+import { occurrenceNamer } from "../normalise/times.js";
 import { dateReader, parseMoment } from "./dates.js";
 import { textOf } from "./json.js";
 import { cellOf, itemsOf, readRecords } from "./records.js";
@@ -24,23 +24,19 @@ const COLUMNS = {
 
 const TIME_ALONE = /^\d\d?[:.]\d\d(?::\d\d)?$/;
 
-/** The ids that several rows share. Those rows are the dates of one series. */
-function seriesIds(records) {
-  const starts = new Map();
-  const series = new Set();
-  for (const { fields } of records) {
-    const [id, start] = [cellOf(fields.id), cellOf(fields.starts_at)];
-    if (!starts.has(id)) starts.set(id, start);
-    else if (id && starts.get(id) !== start && parseMoment(start)) series.add(id);
-  }
-  return series;
+/** Rows that share an id and start at different moments are the dates of one series. Gives each such id its `occurrenceNamer`. */
+function seriesIn(rows) {
+  const written = new Map();
+  for (const { id, fields } of rows.filter((row) => row.id)) written.set(id, (written.get(id) ?? new Set()).add(cellOf(fields.starts_at)));
+  const starts = [...written].filter(([, texts]) => texts.size > 1).map(([id, texts]) => [id, [...texts].map(parseMoment).filter(Boolean)]);
+  return new Map(starts.map(([id, moments]) => [id, occurrenceNamer(moments)]));
 }
 
 export function readTable(text, { note }) {
-  const { records, unknown } = readRecords(text, { columns: COLUMNS, required: ["title", "starts_at"] });
+  const { rows, unknown } = readRecords(text, { columns: COLUMNS, required: ["title", "starts_at"] });
   unknown.forEach(() => note("unknown_column"));
-  const readDate = dateReader(records.flatMap(({ fields }) => [cellOf(fields.starts_at), cellOf(fields.ends_at)]));
-  const series = seriesIds(records);
+  const readDate = dateReader(rows.flatMap(({ fields }) => [cellOf(fields.starts_at), cellOf(fields.ends_at)]));
+  const series = seriesIn(rows);
 
   function listingsOf({ fields, id }) {
     const start = readDate(cellOf(fields.starts_at), "starts_at");
@@ -61,10 +57,10 @@ export function readTable(text, { note }) {
         lon: cellOf(fields.lon),
         url: cellOf(fields.source_url),
         status: cellOf(fields.status),
-        dates: [{ occurrence: series.has(id) ? momentKey(start) : "", start, end }],
+        dates: [{ occurrence: series.get(id)?.(start), start, end }],
       },
     ];
   }
 
-  return { rows: records.map((record) => ({ ...record, id: cellOf(record.fields.id) })), listingsOf };
+  return { rows, listingsOf };
 }

@@ -1,8 +1,9 @@
 // One listing, from any format, becomes one Draft for each of its dates that has not ended.
 //
 // A listing is `{id, title, description, description_en, categories, tags, hints, venue_name, address, lat, lon, online, url, status, dates}`.
-// Its text, coordinates included, is as the source wrote it, and any of it may be missing. Each date is `{occurrence, start, end}`: see times.js.
+// Its text, coordinates included, is as the source wrote it, and any of it may be missing. Each date is `{occurrence, start, end, openEnded}`: see times.js.
 import { DAY_MS } from "#core";
+import { searchTermsOf } from "#core/search";
 
 import { builtInSummaries } from "../summarise/extract.js";
 import { tagEvent } from "../tag/index.js";
@@ -39,7 +40,7 @@ function tagger(shared) {
     const key = `${date.start.day.slice(5, 7)} ${time_known && starts_at % DAY_MS} ${listed_until - starts_at}`;
     if (!known.has(key)) {
       const tagged = tagEvent({ ...shared, starts_at, listed_until, time_known });
-      known.set(key, { ...tagged, search_terms: "" });
+      known.set(key, { ...tagged, search_terms: searchTermsOf({ ...shared, category: tagged.category, tags: tagged.tags }) });
     }
     return known.get(key);
   };

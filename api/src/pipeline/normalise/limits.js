@@ -1,3 +1,5 @@
+import { UserError } from "../../errors.js";
+
 /** What one read may hold. Lengths are in characters. Longer text is cut; past any other limit the file or the row is refused. */
 export const READ_LIMITS = {
   fileBytes: 100 * 1024 * 1024,
@@ -8,6 +10,8 @@ export const READ_LIMITS = {
   csvColumns: 200,
   datesPerListing: 1000,
   recurrenceDays: 90,
+  ruleSeconds: 20,
+  zones: 50,
   id: 300,
   url: 2000,
   title: 300,
@@ -16,3 +20,7 @@ export const READ_LIMITS = {
   labels: 30,
   label: 60,
 };
+
+export function checkRowCount(count) {
+  if (count > READ_LIMITS.rows) throw new UserError(`The file has more than ${READ_LIMITS.rows} rows.`);
+}

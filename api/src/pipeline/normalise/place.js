@@ -31,14 +31,15 @@ function pointOf(listing, note) {
 }
 
 const ONLINE =
-  /^(?:(?:evento|solo|diretta|in|su|via) ){0,2}(?:on[ -]?line|streaming|webinar|zoom|google meet|microsoft teams(?: meeting)?)(?: (?:event|only|su .*|\(.*\)))?$|^https?:\/\/\S+$/i;
-const STREET =
+  /^(?:(?:evento|solo|diretta|in|su|via) ){0,2}(?:on[ -]?line|streaming|webinar|zoom|google meet|microsoft teams(?: meeting)?)(?: (?:event|only|su .*|\(.*\)))?$|^https?:\/\/[\w.-]*(?:zoom\.us|meet\.google|teams\.microsoft|meet\.jit\.si)/i;
+const LINK = /^https?:\/\/\S+$/i;
+export const STREET =
   /\b(?:via|viale|vicolo|piazza|piazzale|piazzetta|p\.zz?a|p\.le|corso|largo|strada|borgo|galleria|lungarno|calle|campo|parco|mura|porta)\b[ .]+\S/i;
 
 /** `{venue_name, address, lat, lon}` as the source gives them, cleaned. Skips a listing that is online only, or in another town. */
 export function locate(listing, city, note) {
   const names = [cleanPlaceName(listing.venue_name), cleanPlaceName(listing.address)];
-  const [venue_name, address] = names.map((name) => (name && !ONLINE.test(name) ? name : null));
+  const [venue_name, address] = names.map((name) => (name && !ONLINE.test(name) && !LINK.test(name) ? name : null));
   const isOnline = listing.online || names.some((name) => ONLINE.test(name));
   if (isOnline && !STREET.test(`${venue_name} ${address}`)) throw new Skip("online");
   const point = pointOf(listing, note);

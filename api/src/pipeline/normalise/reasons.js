@@ -11,13 +11,14 @@ export const SKIP_REASONS = {
   ends_before_start: "it ends before it starts",
   bad_rule: "its rule of recurrence cannot be read, or repeats too often",
   too_many_dates: `it has more than ${READ_LIMITS.datesPerListing} dates`,
+  private: "the calendar marks it as private",
   online: "it is online, with no street address",
   too_far: `it lies more than ${CITY_RADIUS_KM} km from the city's centre`,
   repeated: "an earlier row has the same id and date",
 };
 
 /** These rows were understood. Every other reason means that the row is faulty. */
-export const SOUND_SKIPS = ["online", "too_far", "repeated"];
+export const SOUND_SKIPS = ["private", "online", "too_far", "repeated"];
 
 export const NOTE_KINDS = {
   ended: "already over, and left out",

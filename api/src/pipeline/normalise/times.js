@@ -22,7 +22,7 @@ function endOf(start, end) {
   return end.instant > start.instant ? end.instant : italianInstant(addDays(end.day, 1), italianTime(end.instant));
 }
 
-/** A Draft's times. `textTime` is what `timeInText` found, if it is to be used. */
+/** A Draft's times. An `openEnded` date stays listed until its `end`, which is not shown. `textTime` is what `timeInText` found, if it is to be used. */
 export function timesOf(date, textTime = null) {
   const { day } = date.start;
   const { start, end } = textTime ? { start: momentOn(day, textTime.start), end: textTime.end && momentOn(day, textTime.end) } : date;
@@ -31,8 +31,19 @@ export function timesOf(date, textTime = null) {
   const endsAt = endOf(start, end);
   return {
     starts_at: startsAt,
-    ends_at: endsAt,
+    ends_at: date.openEnded ? null : endsAt,
     time_known: timeKnown,
     listed_until: listedUntil({ startsAt, endsAt, timeKnown, timeFromText: Boolean(textTime) }),
   };
+}
+
+/** Names the dates of one series: by the day, so that a date keeps its id when its hour moves, and by the time where a day has several. */
+export function occurrenceNamer(starts) {
+  const firstOfDay = new Map();
+  const crowded = new Set();
+  for (const start of starts) {
+    if (!firstOfDay.has(start.day)) firstOfDay.set(start.day, start);
+    else if (firstOfDay.get(start.day).instant !== start.instant) crowded.add(start.day);
+  }
+  return (start) => (crowded.has(start.day) ? momentKey(start) : start.day);
 }
