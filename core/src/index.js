@@ -9,4 +9,5 @@ export * from "./ranking.js";
 export * from "./schedule.js";
 export * from "./schemas/event.js";
 export * from "./schemas/fields.js";
+export * from "./social.js";
 export * from "./tags.js";

@@ -16,4 +16,8 @@ export const LIMITS = {
   planMembers: 12,
   proposal: 500,
   message: 2000,
+  friends: 1000,
+  plansOwned: 200,
+  proposals: 50,
+  messages: 100_000,
 };

@@ -1,9 +1,12 @@
 import { z } from "zod";
-import { LIMITS } from "../limits.js";
 import { SavedEvent } from "../schemas/event.js";
-import { boundedText, Id, Nothing, Tastes } from "../schemas/fields.js";
+import { Id, Nothing, Query, Tastes } from "../schemas/fields.js";
 
 export const Person = z.object({ id: Id, nickname: z.string() });
+
+export const Contacts = z.object({ friends: z.array(Person), incoming: z.array(Person), outgoing: z.array(Person) });
+
+export const Friend = Person.extend({ saves: z.array(SavedEvent).nullable(), tastes: Tastes.nullable() });
 
 const OtherUser = z.object({ user_id: Id });
 const Link = z.object({ status: z.enum(["pending", "accepted"]) });
@@ -12,20 +15,20 @@ export const friendCalls = {
   searchUsers: {
     route: "POST /v1/users/search",
     summary: "People whose nickname starts with some letters, if they allow it",
-    input: z.object({ q: boundedText(LIMITS.queryMin, LIMITS.queryMax, "bad_query") }),
+    input: z.object({ q: Query }),
     reply: z.object({ users: z.array(Person) }),
   },
   getFriend: {
     route: "GET /v1/users/:user_id",
     summary: "A friend, with their saves and tastes where they allow each",
     input: OtherUser,
-    reply: Person.extend({ saves: z.array(SavedEvent).nullable(), tastes: Tastes.nullable() }),
+    reply: Friend,
   },
   listFriends: {
     route: "GET /v1/friends",
     summary: "Friends, and the requests that wait for an answer",
     input: Nothing,
-    reply: z.object({ friends: z.array(Person), incoming: z.array(Person), outgoing: z.array(Person) }),
+    reply: Contacts,
   },
   requestFriend: { route: "POST /v1/friends/:user_id", summary: "Sends a friend request", input: OtherUser, reply: Link },
   answerFriend: {
