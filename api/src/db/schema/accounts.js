@@ -13,7 +13,7 @@ export const accounts = pgTable("accounts", {
 
 export const sessions = pgTable(
   "sessions",
-  { token_hash: text().primaryKey(), user_id: partOf(accounts), expires_at: instant().notNull() },
+  { token_hash: text().primaryKey(), user_id: partOf(accounts), expires_at: instant().notNull(), sets_password_until: instant() },
   (table) => [index("sessions_by_user").on(table.user_id)],
 ).enableRLS();
 
@@ -24,6 +24,7 @@ export const magicLinks = pgTable(
     code_hash: text().notNull(),
     email: text().notNull(),
     language: language().notNull(),
+    forgot_password: boolean().notNull().default(false),
     wrong_codes: integer().notNull().default(0),
     expires_at: instant().notNull(),
   },
