@@ -3,10 +3,9 @@ import compression from "compression";
 import cors from "cors";
 import express from "express";
 import { LIMITS } from "#core";
-import { authRouter } from "./controllers/auth.js";
+import { accountRouters } from "./controllers/accounts/index.js";
 import { citiesRouter } from "./controllers/cities.js";
 import { eventsRouter } from "./controllers/events.js";
-import { meRouter } from "./controllers/me.js";
 import { savesRouter } from "./controllers/saves.js";
 import { socialRouters } from "./controllers/social.js";
 import { tastesRouter } from "./controllers/tastes.js";
@@ -15,7 +14,7 @@ import { floodLimit } from "./middlewares/rate-limits.js";
 import { sendData } from "./middlewares/reply.js";
 import { webRouter } from "./middlewares/web.js";
 
-const ROUTERS = [eventsRouter, citiesRouter, savesRouter, tastesRouter, authRouter, meRouter, ...socialRouters];
+const ROUTERS = [eventsRouter, citiesRouter, savesRouter, tastesRouter, ...accountRouters, ...socialRouters];
 
 const onlyIf = (test, middleware) => (req, res, next) => (test(req) ? middleware(req, res, next) : next());
 

@@ -3,6 +3,8 @@ export const LIMITS = {
   email: 254,
   passwordMin: 8,
   passwordMax: 200,
+  codeDigits: 8,
+  linkMinutes: 15,
   nicknameMin: 3,
   nicknameMax: 20,
   queryMin: 2,

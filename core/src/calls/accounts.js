@@ -14,7 +14,20 @@ export const Profile = z.object({
   created_at: Instant,
 });
 
-const Session = z.object({ token: z.string() });
+const LinkToken = z.string().max(200);
+const MailCode = z
+  .string("bad_code")
+  .overwrite((code) => code.replace(/[\s-]/g, ""))
+  .regex(new RegExp(`^\\d{${LIMITS.codeDigits}}$`), "bad_code");
+
+const Session = z.object({ token: z.string(), profile: Profile });
+
+const ProvedSession = Session.extend({
+  password_offer: z
+    .enum(["forgotten", "revoked"])
+    .nullable()
+    .describe("Why this session may now set a password: the link was asked for that, or this first proof of the mailbox revoked the old one."),
+});
 
 export const accountCalls = {
   signUp: {
@@ -30,6 +43,40 @@ export const accountCalls = {
     public: true,
     input: z.object({ email: Email, password: z.string("bad_password").max(LIMITS.passwordMax, "bad_password") }),
     reply: Session,
+  },
+  requestLink: {
+    route: "POST /v1/auth/link",
+    summary: "Mails a sign-in link and its code, whether or not the address has an account",
+    public: true,
+    input: z.object({ email: Email, language: Language.default("it"), forgot_password: z.boolean().default(false) }),
+    reply: Nothing,
+  },
+  readLink: {
+    route: "POST /v1/auth/link/read",
+    summary: "Whom a link signs in, without spending it",
+    public: true,
+    input: z.object({ token: LinkToken }),
+    reply: z.object({ email: z.string(), language: Language }),
+  },
+  redeemLink: {
+    route: "POST /v1/auth/link/redeem",
+    summary: "Spends a link and signs in, in place of any session that the call carries",
+    public: true,
+    input: z.object({ token: LinkToken }),
+    reply: ProvedSession,
+  },
+  redeemCode: {
+    route: "POST /v1/auth/code",
+    summary: "Spends a link by its code and signs in, in place of any session that the call carries",
+    public: true,
+    input: z.object({ email: Email, code: MailCode }),
+    reply: ProvedSession,
+  },
+  setPassword: {
+    route: "PUT /v1/me/password",
+    summary: "Sets the password after a password offer, and ends every other session",
+    input: z.object({ password: Password }),
+    reply: Nothing,
   },
   signOut: { route: "POST /v1/auth/sign-out", summary: "Ends this session", input: Nothing, reply: Nothing },
   checkNickname: {

@@ -17,6 +17,7 @@ export const FIELD_ERRORS = {
   bad_day: "must be a real date, written YYYY-MM-DD",
   bad_email: "is not an e-mail address",
   bad_password: `must have ${LIMITS.passwordMin} to ${LIMITS.passwordMax} characters`,
+  bad_code: `must have ${LIMITS.codeDigits} digits`,
   bad_nickname: `must have ${LIMITS.nicknameMin} to ${LIMITS.nicknameMax} characters from a-z, 0-9, _ and .`,
   bad_query: `must have ${LIMITS.queryMin} to ${LIMITS.queryMax} characters`,
   bad_title: `must have 1 to ${LIMITS.planTitle} characters`,

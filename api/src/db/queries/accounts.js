@@ -1,6 +1,9 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { italianIso } from "#core";
 import { accounts, profiles } from "../schema/index.js";
+
+/** Whatever depends on an address's links, password or sessions takes turns, until the transaction ends. The address need have no account. */
+export const lockAddress = (tx, email) => tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`address ${email}`}, 0))`);
 
 /** Returns the new account's id, or undefined where the address already has an account. */
 export async function createAccount(tx, { language, ...credentials }) {
@@ -11,6 +14,10 @@ export async function createAccount(tx, { language, ...credentials }) {
 
 export const findAccount = async (tx, email) => (await tx.select().from(accounts).where(eq(accounts.email, email)))[0];
 
+export const findEmail = async (tx, userId) => (await tx.select({ email: accounts.email }).from(accounts).where(eq(accounts.id, userId)))[0]?.email;
+
+export const updateAccount = (tx, userId, changes) => tx.update(accounts).set(changes).where(eq(accounts.id, userId));
+
 export const deleteAccount = (tx, userId) => tx.delete(accounts).where(eq(accounts.id, userId));
 
 export const findNicknameHolder = async (tx, nickname) =>
@@ -18,7 +25,7 @@ export const findNicknameHolder = async (tx, nickname) =>
 
 export async function findProfile(tx, userId) {
   const [row] = await tx.select().from(profiles).where(eq(profiles.id, userId));
-  return { ...row, created_at: italianIso(row.created_at) };
+  return row && { ...row, created_at: italianIso(row.created_at) };
 }
 
 export async function updateProfile(tx, userId, changes) {
