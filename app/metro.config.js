@@ -1,6 +1,10 @@
+const { execFileSync } = require("node:child_process");
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
+
+// The map's page and tiles are made before each bundling, and are not in the repository.
+execFileSync(process.execPath, [require.resolve("./scripts/map/generate.mjs")], { stdio: "inherit" });
 
 const config = getDefaultConfig(__dirname);
 

@@ -28,7 +28,7 @@ export function Rows({ title, children, className = "", ...props }) {
 }
 
 /** With `onPress` the whole row is a button, and ends in a chevron unless it has a `right`. `tint` colours the icon's disc. */
-export function Row({ label, description, icon: Icon, tint = colors.rail, danger, right, onPress, ...props }) {
+export function Row({ label, spokenLabel, description, icon: Icon, tint = colors.rail, danger, right, onPress, ...props }) {
   const className = `min-h-14 flex-row items-center gap-3 px-4 py-2.5 ${props.disabled ? "opacity-50" : ""}`;
   const content = (
     <>
@@ -48,7 +48,7 @@ export function Row({ label, description, icon: Icon, tint = colors.rail, danger
   );
   if (!onPress) return <View className={className}>{content}</View>;
   return (
-    <Touchable label={description ? `${label}, ${description}` : label} onPress={onPress} className={className} {...props}>
+    <Touchable label={spokenLabel ?? (description ? `${label}, ${description}` : label)} onPress={onPress} className={className} {...props}>
       {content}
     </Touchable>
   );

@@ -16,6 +16,7 @@ const TONES = {
   body: "text-body",
   link: "text-link",
   onBand: "text-on-band",
+  weekend: "text-weekend",
   onSuccess: "text-on-success",
   onError: "text-on-error",
   onWarning: "text-on-warning",

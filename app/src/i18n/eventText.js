@@ -1,7 +1,19 @@
-// When and where an event is, as words.
-import { daysBetween, italianDay, italianTime, scheduleOf } from "@mood-events/core";
-import { i18n } from ".";
-import { dayText, nearDayText } from "./dates";
+// When and where an event is, and why it may suit, as words.
+import {
+  candidateOf,
+  categoryById,
+  daysBetween,
+  explainRank,
+  hasEnded,
+  isRunning,
+  isWithdrawn,
+  italianDay,
+  italianTime,
+  moodById,
+  scheduleOf,
+} from "@mood-events/core";
+import { i18n, localised } from ".";
+import { capitalised, dayText, nearDayText } from "./dates";
 
 const YEAR_NEEDED_AFTER_DAYS = 300;
 
@@ -32,3 +44,40 @@ export function whenText(event, { day, now }) {
 }
 
 export const placeText = (event) => event.venue_name ?? event.address;
+
+/** The detail's two lines: the day or days, and the hours. */
+export function scheduleTexts(event, now) {
+  const schedule = scheduleOf(event);
+  const { firstDay, lastDay } = schedule;
+  if (!spansDays(event, schedule)) return [capitalised(dayText(firstDay, "long")), hoursText(event)];
+  const days = capitalised(i18n.t("event.fromTo", { from: dateText(firstDay, now), to: dateText(lastDay, now) }));
+  if (!event.time_known) return [days, hoursText(event)];
+  const [start, end] = [italianTime(schedule.startsAt), italianTime(givenEnd(event))];
+  // A run that ends at midnight was given its last day, and no hour.
+  return [days, i18n.t(end === "00:00" ? "event.opensAt" : "event.opensAndCloses", { start, end })];
+}
+
+function timeFact(event, now) {
+  const schedule = scheduleOf(event);
+  const today = italianDay(now);
+  if (spansDays(event, schedule) && schedule.firstDay < today) return i18n.t("event.reason.open", { date: dateText(schedule.lastDay, now) });
+  if (isRunning(schedule, now)) return i18n.t("event.reason.running");
+  const ahead = daysBetween(today, schedule.firstDay);
+  const day = ahead <= 1 ? nearDayText(schedule.firstDay, now).toLowerCase() : dayText(schedule.firstDay, "long");
+  return i18n.t(event.time_known ? "event.reason.starts" : "event.reason.day", { day, time: italianTime(schedule.startsAt) });
+}
+
+/** "Why it may suit you", for core's `choices`. Null for an event that is over or called off. */
+export function reasonText(event, choices) {
+  const candidate = candidateOf(event);
+  if (isWithdrawn(event) || hasEnded(candidate.schedule, choices.now)) return null;
+  const { kind, key } = explainRank(candidate, choices).reason;
+  if (kind === "time") return timeFact(event, choices.now);
+  if (kind !== "liked") return i18n.t(`event.reason.${kind}`);
+  const [type, id] = key.split(":");
+  return i18n.t("event.reason.liked", { name: localised(type === "mood" ? moodById(id) : categoryById(id)) });
+}
+
+/** What Share sends: the title, time, venue and source link, and nothing about the user. */
+export const shareMessage = (event, now) =>
+  [event.title, scheduleTexts(event, now).join(" · "), placeText(event), event.source_url].filter(Boolean).join("\n");

@@ -19,7 +19,9 @@ const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 const preloadScreens = () => Promise.allSettled([...tabScreens, ...screensFor("member")].map(({ component }) => component.preload?.()));
 
 function MemberWork() {
-  useEffect(keepInStep, []);
+  // Saved events carry their summary in the profile's language, so a new language fetches them again.
+  const language = useSession((session) => session.profile?.language);
+  useEffect(keepInStep, [language]);
   useEffect(() => {
     const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);

@@ -13,9 +13,12 @@ const Queue = z.record(z.string(), z.object({ saved: z.boolean(), event: SavedEv
 const listKey = (userId) => `saves:${userId}`;
 const queueKey = (userId) => `save-queue:${userId}`;
 
-const EMPTY = { confirmed: [], queue: {}, events: [], ids: new Set(), loaded: false, error: null };
+const EMPTY = { confirmed: [], queue: {}, events: [], ids: new Set(), loaded: false, fetches: 0, error: null };
 
-/** `events` and `ids` are what the user sees as saved. `loaded` is false until a list has come from the server or the device. */
+/**
+ * `events` and `ids` are what the user sees as saved. `loaded` is false until a list has come from the server or the device, and
+ * `fetches` counts those from the server.
+ */
 export const useSaves = create(() => EMPTY);
 
 export const useIsSaved = (id) => useSaves((saves) => saves.ids.has(id));
@@ -59,7 +62,7 @@ async function fetchList(userId) {
   if (userId !== currentUserId()) return;
   const { events } = await api.listSaves();
   if (userId !== currentUserId()) return;
-  update({ confirmed: events, loaded: true, error: null });
+  update({ confirmed: events, loaded: true, fetches: useSaves.getState().fetches + 1, error: null });
   await writeStored(listKey(userId), events);
 }
 

@@ -1,6 +1,6 @@
-import { api } from "@/services/api";
 import { restoreClock } from "@/services/clock";
 import { onReturn } from "@/services/network";
+import { refreshCities } from "./cities";
 import { restoreLanguage } from "./language";
 import { sendSaves, syncSaves, unsentSaveCount } from "./saves";
 import { refreshProfile, restoreSession } from "./session";
@@ -17,7 +17,7 @@ export async function restoreApp() {
 /** Keeps a member's clock, profile, saves and tastes in step with the server. Returns the function that stops it. */
 export function keepInStep() {
   // What fails stays as the device has it, until the next return.
-  const sync = () => Promise.allSettled([api.listCities(), refreshProfile(), syncSaves(), refreshTastes()]);
+  const sync = () => Promise.allSettled([refreshCities(), refreshProfile(), syncSaves(), refreshTastes()]);
   sync();
   const stopWatching = onReturn(sync);
   const timer = setInterval(() => unsentSaveCount() > 0 && sendSaves(), RESEND_EVERY_MS);

@@ -4,6 +4,7 @@ export const colors = {
   bandDeep: "#134449",
   bandLine: "#84BECD",
   onBand: "#FAFDFD",
+  weekend: "#FCE9B0",
   heading: "#134449",
   title: "#28464D",
   body: "#4A5D5F",

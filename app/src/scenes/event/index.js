@@ -1,1 +1,3 @@
-export const screens = [];
+import { EventScreen } from "./EventScreen";
+
+export const screens = [{ name: "Event", component: EventScreen, path: "event/:eventId" }];

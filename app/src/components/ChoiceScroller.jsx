@@ -1,0 +1,39 @@
+import { Children, useEffect, useRef } from "react";
+import { ScrollView, View } from "react-native";
+import { useReducedMotion } from "./useReducedMotion";
+
+/** A row that scrolls sideways, and brings the child at index `chosen` to its middle. With -1 it goes back to its start. */
+export function ChoiceScroller({ chosen, label, className, children }) {
+  const scroller = useRef(null);
+  const width = useRef(0);
+  const cells = useRef([]);
+  const animated = !useReducedMotion();
+
+  useEffect(() => {
+    // On the next frame, so that the new choice is painted first.
+    const frame = requestAnimationFrame(() => {
+      if (chosen < 0) return scroller.current?.scrollTo({ x: 0, animated });
+      const centre = (x, _y, cellWidth) => scroller.current?.scrollTo({ x: Math.max(0, x + (cellWidth - width.current) / 2), animated });
+      cells.current[chosen]?.measure(centre);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [chosen, animated]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+    >
+      <View role="group" aria-label={label} className={`flex-row ${className}`}>
+        {Children.map(children, (child, index) => (
+          <View ref={(cell) => void (cells.current[index] = cell)} collapsable={false}>
+            {child}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
