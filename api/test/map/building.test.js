@@ -43,7 +43,7 @@ function fileOf(text) {
 }
 
 test("a file becomes a pack with named streets around its pins, and none elsewhere", async () => {
-  expect(await build({ from: fileOf(CROSSROADS), credit: " Comune di Prova " })).toMatchObject({ streets: 11, named: 11, tiles: 1 });
+  expect(await build({ from: fileOf(CROSSROADS), credit: " Comune di Prova " })).toMatchObject({ streets: 11, named: 11, tiles: 2 });
 
   const sceneAt = (pin) => mapScene({ pin, pack: storedPack(), places: [] });
   const { tiles, credit } = sceneAt(CROSSING).streets;
