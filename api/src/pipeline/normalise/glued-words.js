@@ -7,13 +7,24 @@ const LINE_OPENERS =
   "Intero|Ridotto|Info|Informazioni|Prenotazione|Prenotazioni|Tel|Telefono|Email|Mail|Whatsapp|Durata|Costo|Regia|Produzione|Evento|Programma|" +
   "Lunedì|Martedì|Mercoledì|Giovedì|Venerdì|Sabato|Domenica";
 
+// Each is the end of one line, looking ahead to the start of the next. None may match nothing: Node 20's optimiser misses such matches.
 const SEAMS = [
-  "(?<=[\\p{L}\\d]{2}[!?:;]|[\\p{Ll}\\d]{3}[)”»]?\\.|\\p{Ll}\\.\\.\\.|…)(?=\\p{Lu}[\\p{L}'’ ])",
-  "(?<=\\d|[)”»€])(?=\\p{Lu}\\p{Ll}{2}|\\p{Lu}{4})",
-  "(?<=\\bh \\d\\d|\\d[.:]\\d\\d)(?=\\p{Ll}{4})",
-  `(?<=\\p{Ll}{3}|\\p{Lu}{4})(?=(?:${LINE_OPENERS})(?![\\p{L}\\d]))`,
-  "(?<=[\\p{L}\\d:.])(?=https?://)",
+  "(?:[\\p{L}\\d]{2}[!?:;]|(?:\\p{Ll}{3}|\\d\\d)[)”»]?\\.|\\p{Ll}\\.\\.\\.|…)(?=\\p{Lu}[\\p{L}'’ ])",
+  "[\\d)”»€](?=\\p{Lu}\\p{Ll}{2}|\\p{Lu}{4})",
+  "(?:\\bh \\d\\d|\\d[.:]\\d\\d)(?=\\p{Ll}{4})",
+  `(?:\\p{Ll}{3}|\\p{Lu}{2})(?=(?:${LINE_OPENERS})(?![\\p{L}\\d])|L['’])`,
+  "[\\p{L}\\d:.](?=https?://)",
 ];
-const SEAM = new RegExp(`(${VERBATIM})|${SEAMS.join("|")}`, "gu");
+// A long text had lines, and there a capital in the middle of a long word is far more often a seam than a name.
+const LONG_TEXT = 200;
+const LIKELY_SEAMS = [
+  "\\b\\p{Ll}{4}(?=\\p{Lu}\\p{Ll}{2})",
+  "\\p{Ll}{4}[aeiouàèéìòù](?=\\p{Lu}\\p{Ll}{3}|\\p{Lu}{5})",
+  "\\p{Ll}{5}(?=\\p{Lu}\\p{Ll}{4})",
+  "\\b\\p{Lu}{5,30}(?=\\p{Lu}\\p{Ll}{4})",
+];
 
-export const partGluedWords = (text) => text.replace(SEAM, (_seam, verbatim) => verbatim ?? " ");
+const patternOf = (seams) => new RegExp(`(${VERBATIM})|${seams.join("|")}`, "gu");
+const [SURE, LIKELY] = [patternOf(SEAMS), patternOf([...SEAMS, ...LIKELY_SEAMS])];
+
+export const partGluedWords = (text) => text.replace(text.length > LONG_TEXT ? LIKELY : SURE, (left, verbatim) => verbatim ?? `${left} `);

@@ -36,8 +36,8 @@ function withoutMarkup(text) {
   return result;
 }
 
-// Joiners and variation selectors stay, since emoji are built from them.
-const INVISIBLE = /(?![\n\t\u200d])[\p{Cc}\p{Cf}\p{Co}\p{Cs}\ufffc]/gu;
+// A joiner stays before an emoji, which is built from it.
+const INVISIBLE = /(?![\n\t]|\u200d\p{Extended_Pictographic})[\p{Cc}\p{Cf}\p{Co}\p{Cs}\ufffc]/gu;
 // The "bold" and "italic" alphabets of social networks, ligatures and full-width letters, which search and screen readers cannot read.
 const STYLED_LETTERS = /[\u{1d400}-\u{1d7ff}\ufb00-\ufb06\uff01-\uff5e]+/gu;
 

@@ -5,7 +5,7 @@ const CLOCK = "(\\d{1,2})(?:[.:,](\\d\\d))?(?: ?([ap])\\.?m\\b\\.?)?";
 const LEAD = "\\b(?:(?:dalle|alle)(?: ore| h\\.?)?|ore|orario|h\\.?|at|from)[: ]{0,2}";
 const UNTIL = "(?: ?(?:[-–—>]|->) ?|,? (?:(?:e )?fino )?alle(?: ore)? | to )";
 const MONTH = "gennaio|febbraio|marzo|aprile|maggio|giugno|luglio|agosto|settembre|ottobre|novembre|dicembre";
-const NOT_A_TIME = `(?![\\d°%ª/]|[.,:]\\d| ?(?:€|euro|anni|km|${MONTH})|\\p{L})`;
+const NOT_A_TIME = `(?![\\d°%ª/]|[.,:]\\d| ?(?:€|euro|anni|km|${MONTH}))`;
 const MENTION = new RegExp(`${VERBATIM}|(${LEAD})?(?<![\\d/€]|\\d[.,:]|€ |euro )${CLOCK}(?:${UNTIL}${CLOCK}${NOT_A_TIME})?${NOT_A_TIME}`, "giu");
 
 // "Alle 5 terre" and "24 ore 7 giorni" count things: a bare number is an hour only before punctuation or a small word.

@@ -32,7 +32,7 @@ export function cleanDescription(text, note) {
   const parted = partGluedWords(plainText(text.slice(0, limit * MARKUP_ROOM)));
   const shown = withoutContacts(parted);
   if (shown !== parted) note("contacts_removed");
-  return cut(calmCapitals(shown), limit, note);
+  return cut(calmCapitals(shown, { isProse: true }), limit, note);
 }
 
 export const cleanPlaceName = (text) => calmCapitals(withoutContacts(line(text, READ_LIMITS.place)));
