@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
-import { check, index, integer, pgEnum, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+import { bigserial, check, customType, index, integer, pgEnum, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+import { LIMITS } from "#core";
 import { profiles } from "./accounts.js";
 import { events } from "./catalogue.js";
 import { instant, partOf, randomId, stamp } from "./columns.js";
@@ -8,6 +9,8 @@ export const friendshipStatus = pgEnum("friendship_status", ["pending", "accepte
 export const planStatus = pgEnum("plan_status", ["open", "confirmed", "cancelled"]);
 export const memberState = pgEnum("member_state", ["invited", "accepted", "declined", "removed"]);
 export const proposalKind = pgEnum("proposal_kind", ["time", "place", "note"]);
+
+const lengthUpTo = (name, column, max) => check(name, sql`char_length(${column}) between 1 and ${sql.raw(String(max))}`);
 
 export const friendships = pgTable(
   "friendships",
@@ -31,8 +34,14 @@ export const plans = pgTable(
     status: planStatus().notNull().default("open"),
     created_at: stamp(),
     updated_at: stamp(),
+    // Counted here and not from the messages, so that a number is never given again after its message has gone.
+    last_seq: integer().notNull().default(0),
   },
-  (table) => [index("plans_by_owner").on(table.owner_id), index("plans_by_event").on(table.event_id)],
+  (table) => [
+    index("plans_by_owner").on(table.owner_id),
+    index("plans_by_event").on(table.event_id),
+    lengthUpTo("title_length", table.title, LIMITS.planTitle),
+  ],
 ).enableRLS();
 
 export const planMembers = pgTable(
@@ -55,9 +64,15 @@ export const proposals = pgTable(
     author_id: partOf(profiles),
     kind: proposalKind().notNull(),
     value: text().notNull(),
+    event_id: uuid().references(() => events.id, { onDelete: "set null" }),
     created_at: stamp(),
   },
-  (table) => [index("proposals_by_plan").on(table.plan_id), index("proposals_by_author").on(table.author_id)],
+  (table) => [
+    unique("event_proposed_once").on(table.plan_id, table.event_id),
+    index("proposals_by_author").on(table.author_id),
+    index("proposals_by_event").on(table.event_id),
+    lengthUpTo("value_length", table.value, LIMITS.proposal),
+  ],
 ).enableRLS();
 
 export const votes = pgTable("votes", { proposal_id: partOf(proposals), user_id: partOf(profiles), value: integer().notNull() }, (table) => [
@@ -68,6 +83,31 @@ export const votes = pgTable("votes", { proposal_id: partOf(proposals), user_id:
 
 export const messages = pgTable(
   "messages",
-  { id: randomId(), plan_id: partOf(plans), seq: integer().notNull(), author_id: partOf(profiles), body: text().notNull(), created_at: stamp() },
-  (table) => [unique("messages_in_order").on(table.plan_id, table.seq), index("messages_by_author").on(table.author_id)],
+  {
+    id: randomId(),
+    plan_id: partOf(plans),
+    seq: integer().notNull(),
+    author_id: partOf(profiles),
+    body: text().notNull(),
+    client_id: text(),
+    created_at: stamp(),
+  },
+  (table) => [
+    unique("messages_in_order").on(table.plan_id, table.seq),
+    unique("sent_once").on(table.author_id, table.plan_id, table.client_id),
+    lengthUpTo("body_length", table.body, LIMITS.message),
+  ],
 ).enableRLS();
+
+/** How far each member has read, for their own badge. It is apart from `plan_members`, which the others can see. */
+export const readMarks = pgTable("read_marks", { plan_id: partOf(plans), user_id: partOf(profiles), seq: integer().notNull() }, (table) => [
+  primaryKey({ columns: [table.user_id, table.plan_id] }),
+  index("read_marks_by_plan").on(table.plan_id),
+]).enableRLS();
+
+/** Socket.IO's adapter passes what is too long for NOTIFY through this table, and empties it within a minute. */
+export const socketAttachments = pgTable("socket_io_attachments", {
+  id: bigserial({ mode: "number" }).primaryKey(),
+  created_at: stamp(),
+  payload: customType({ dataType: () => "bytea" })(),
+}).enableRLS();
