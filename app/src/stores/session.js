@@ -8,14 +8,21 @@ import { setLanguage } from "./language";
 const KEY = "session";
 const StoredSession = z.object({ token: z.string(), profile: Profile });
 
-export const useSession = create(() => ({ token: null, profile: null }));
+const SIGNED_OUT = { token: null, profile: null, passwordOffer: null };
+
+/** `passwordOffer` is why the user is being asked to set a password, until they do or decline. */
+export const useSession = create(() => SIGNED_OUT);
 
 export const useProfile = () => useSession((session) => session.profile);
 
 export const currentUserId = () => useSession.getState().profile?.id;
 
-/** Which screens are open to this person: "visitor", "setup" (no nickname yet) or "member". */
-export const accessOf = ({ profile }) => (profile ? (profile.nickname ? "member" : "setup") : "visitor");
+/** Which screens are open to this person: "visitor", "password" (offered one), "setup" (no nickname yet) or "member". */
+export function accessOf({ profile, passwordOffer }) {
+  if (!profile) return "visitor";
+  if (passwordOffer) return "password";
+  return profile.nickname ? "member" : "setup";
+}
 
 const startListeners = new Set();
 const endListeners = new Set();
@@ -23,7 +30,7 @@ const endListeners = new Set();
 /** `listener(profile)` is awaited before the user's first screen, so it should read the device and not wait for the network. */
 export const onSessionStart = (listener) => void startListeners.add(listener);
 
-/** `listener({userId, expired})` clears what a store holds. `expired` means that the server ended the session, with a 401. */
+/** `listener({userId, expired})` clears what a store holds. `expired` means that the user did not sign out, as after a 401. */
 export const onSessionEnd = (listener) => void endListeners.add(listener);
 
 async function keep(token, profile) {
@@ -49,32 +56,41 @@ export async function restoreSession() {
   if (stored) await begin(stored.token, stored.profile);
 }
 
-/** Enters with the token of a sign-up or sign-in. */
-export async function startSession(token) {
-  useSession.setState({ token });
-  try {
-    await begin(token, await api.getMe());
-  } catch (error) {
-    useSession.setState({ token: null });
-    throw error;
-  }
+/** Enters with the reply to a sign-up, a sign-in, a link or a code. Whoever else was signed in keeps their unsent saves. */
+export async function startSession({ token, profile, password_offer = null }) {
+  const sameUser = currentUserId() === profile.id;
+  if (!sameUser) await endSession({ expired: true });
+  useSession.setState({ token, passwordOffer: password_offer });
+  await (sameUser ? keep : begin)(token, profile);
 }
+
+export const closePasswordOffer = () => useSession.setState({ passwordOffer: null });
 
 export const refreshProfile = () => keepReply(api.getMe);
 
 export const updateProfile = (changes) => keepReply(() => api.updateMe(changes));
 
+// A link opens in a browser tab of its own, which may have stored a newer session than this tab's.
+async function forgetStored(token) {
+  if ((await readStored(KEY, StoredSession))?.token === token) await removeStored([KEY]);
+}
+
 /** Forgets the session on this device. */
 export async function endSession({ expired = false } = {}) {
-  const userId = currentUserId();
-  useSession.setState({ token: null, profile: null });
-  if (userId) await Promise.all([removeStored([KEY]), ...[...endListeners].map((listener) => listener({ userId, expired }))]);
+  const { token, profile } = useSession.getState();
+  useSession.setState(SIGNED_OUT);
+  if (profile) await Promise.all([forgetStored(token), ...[...endListeners].map((listener) => listener({ userId: profile.id, expired }))]);
 }
 
 export function signOut() {
   // The device forgets the token whether or not the server can be told.
   api.signOut().catch(() => {});
   return endSession();
+}
+
+export async function deleteAccount() {
+  await api.deleteMe();
+  await endSession();
 }
 
 configureApi({ getToken: () => useSession.getState().token, onUnauthorised: () => endSession({ expired: true }) });
