@@ -15,7 +15,7 @@ export default {
     notify: "Inviti e messaggi",
     notifyNote: "Arrivano solo mentre l'app è in esecuzione",
     notifyDenied: "Bloccate nelle impostazioni del dispositivo. Le novità compaiono come un pallino sulle schede",
-    account: "Account",
+    account: "Account: {{nickname}}",
     credits: "Fonti dei dati",
     signOut: "Esci",
     unsent: {
@@ -60,7 +60,7 @@ export default {
     notify: "Invites and messages",
     notifyNote: "They arrive only while the app is running",
     notifyDenied: "Blocked in this device's settings. News shows as a dot on the tabs",
-    account: "Account",
+    account: "Account: {{nickname}}",
     credits: "Data credits",
     signOut: "Sign out",
     unsent: {

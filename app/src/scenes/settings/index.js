@@ -1,1 +1,7 @@
-export const screens = [];
+import { CreditsScreen } from "./CreditsScreen";
+import { SettingsScreen } from "./SettingsScreen";
+
+export const screens = [
+  { name: "Settings", component: SettingsScreen, path: "settings" },
+  { name: "Credits", component: CreditsScreen, path: "credits" },
+];

@@ -1,0 +1,53 @@
+import Database from "lucide-react-native/icons/database";
+import Heart from "lucide-react-native/icons/heart";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import ThumbsUp from "lucide-react-native/icons/thumbs-up";
+import UserSearch from "lucide-react-native/icons/user-search";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { LanguagePicker } from "@/components/LanguagePicker";
+import { Row, Rows, SwitchRow } from "@/components/Rows";
+import { TabScreen } from "@/components/Screen";
+import { Text } from "@/components/Text";
+import { useProfile } from "@/stores/session";
+import { AccountRows } from "./AccountRows";
+import { DefaultCityRow } from "./DefaultCityRow";
+import { useProfileChange } from "./useProfileChange";
+
+function PrivacySwitch({ field, ...props }) {
+  const { t } = useTranslation();
+  const value = Boolean(useProfile()?.[field]);
+  const [change, busy] = useProfileChange(field);
+  return <SwitchRow label={t(`settings.${field}`)} value={value} disabled={busy} onValueChange={change} {...props} />;
+}
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [changeLanguage] = useProfileChange("language");
+  return (
+    <TabScreen title={t("settings.title")}>
+      <View className="gap-2">
+        <Text variant="lead" heading={2}>
+          {t("settings.language")}
+        </Text>
+        <LanguagePicker onPick={changeLanguage} />
+      </View>
+      <Rows title={t("settings.discovery")}>
+        <DefaultCityRow />
+        <Row
+          icon={SlidersHorizontal}
+          label={t("settings.tastes")}
+          description={t("settings.tastesNote")}
+          onPress={() => navigation.navigate("Tastes")}
+        />
+        <Row icon={Database} label={t("settings.credits")} onPress={() => navigation.navigate("Credits")} />
+      </Rows>
+      <Rows title={t("settings.privacy")}>
+        <PrivacySwitch field="searchable" icon={UserSearch} description={t("settings.searchableNote")} />
+        <PrivacySwitch field="share_saves" icon={Heart} />
+        <PrivacySwitch field="share_tastes" icon={ThumbsUp} />
+      </Rows>
+      <AccountRows />
+    </TabScreen>
+  );
+}
