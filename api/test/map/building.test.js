@@ -5,7 +5,7 @@ import http from "node:http";
 import os from "node:os";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
-import { mapScene } from "#core/map";
+import { PACK_ZOOM, mapScene, tileAt, tileKey } from "#core/map";
 import { BOLOGNA_STREETS, ensureBolognaPack } from "../../src/map/bologna.js";
 import { MAX_CREDIT_LENGTH, MAX_INPUT_BYTES, buildCityPack } from "../../src/map/build.js";
 import { SCRIPT_HASH_FILE, mapScriptSources, packPath } from "../../src/map/files.js";
@@ -48,7 +48,7 @@ test("a file becomes a pack with named streets around its pins, and none elsewhe
   const sceneAt = (pin) => mapScene({ pin, pack: storedPack(), places: [] });
   const { tiles, credit } = sceneAt(CROSSING).streets;
   expect(credit).toBe("Comune di Prova");
-  expect(Buffer.from(tiles["8708/5925"], "base64").toString()).toContain("Via di Prova");
+  expect(Buffer.from(tiles[tileKey(tileAt(CROSSING, PACK_ZOOM))], "base64").toString()).toContain("Via di Prova");
   expect(sceneAt({ ...CROSSING, lat: CROSSING.lat + 0.01 }).streets).toBeUndefined();
 });
 
