@@ -7,7 +7,7 @@ import { Refusal } from "../errors.js";
 // A mobile carrier or a campus puts many people behind one address.
 const CALLS_PER_MINUTE = 3000;
 
-function tooMany(resetsAt) {
+export function tooMany(resetsAt) {
   const retryAfter = Math.max(1, Math.ceil((resetsAt - Date.now()) / 1000));
   return Object.assign(new Refusal(429, "rate_limited", `Too many tries. Try again in ${retryAfter} seconds.`), { retryAfter });
 }

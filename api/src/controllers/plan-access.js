@@ -1,0 +1,35 @@
+import { MINUTE_MS } from "#core";
+import { findEvents } from "../db/queries/events.js";
+import { findPlans } from "../db/queries/plan-views.js";
+import { lockPlan } from "../db/queries/plans.js";
+import { actAs, refusal } from "../db/social-access.js";
+
+export const PLAN_CHANGES = { name: "plan-change", limit: 60, windowMs: MINUTE_MS };
+
+/**
+ * Makes the handler of a call that changes a Plan. `work(tx, {member, input, part})` runs with the Plan locked, for one of `parts`.
+ * The policies would stop everyone else anyway; this tells them why.
+ */
+const changeBy =
+  (parts) =>
+  ({ db, spend }, work) =>
+  async ({ member, input }) => {
+    await spend(PLAN_CHANGES, member.id);
+    return actAs(db, member, async (tx) => {
+      const part = await lockPlan(tx, input.id);
+      if (!parts.includes(part)) throw refusal(part === "invited" ? "no_access" : "owner_only");
+      return work(tx, { member, input, part });
+    });
+  };
+
+export const byOwner = changeBy(["owner"]);
+export const byMember = changeBy(["owner", "accepted"]);
+export const byMemberOrInvitee = changeBy(["owner", "accepted", "invited"]);
+
+export const findPlan = async (tx, member, planId) => (await findPlans(tx, member, planId))[0];
+
+export async function requireEvent(tx, eventId) {
+  const [event] = await findEvents(tx, [eventId]);
+  if (!event) throw refusal("no_event");
+  return event;
+}
