@@ -1,87 +1,79 @@
 // Decides what happens at an event. Words, the source's categories and the place all give points, and then the categories compete,
 // so that a novel called "Il concerto" stays a book launch.
 import { addPoints, POINTS, pointsWhere, strengthOf } from "./points.js";
+import { ROOMS, USUAL_PROGRAMME } from "./rooms.js";
 import { TAGS } from "./vocabulary/index.js";
 
-export const K = {
-  filed: 2.6,
-  off: 0.35,
-  style: 0.45,
-  usual: 0.7,
-  room: 1.6,
-  lift: 1.2,
-  cap: 5,
-  even: 0.75,
-  pow: 1.5,
-  floor: 0.85,
-  sidePow: 1.2,
-  styleGain: 1.6,
-};
+/** What a source's only category is worth. Several share it. */
+const FILED_POINTS = 2;
+const USUAL_POINTS = 0.7;
 
-/** What a kind of place puts on when nothing says otherwise. */
-const USUAL = {
-  "theatre-hall": "show",
-  "cinema-hall": "film",
-  museum: "exhibition",
-  bookshop: "meeting",
-  library: "meeting",
-  club: "concert",
-  "big-stage": "concert",
-  "concert-hall": "concert",
-  "jazz-club": "concert",
-};
+/** What is left of words that point outside the source's categories, when they name a thing outright and when they only suggest it. */
+const OFF_CATEGORY = { named: 0.7, suggested: 0.35 };
+const NAMED_POINTS = 2.5;
 
-/** What a concert is like in a kind of place, and how strongly the place says so. */
-const ROOMS = {
-  club: ["gig", 1],
-  "big-stage": ["gig", 1],
-  "concert-hall": ["recital", 1],
-  "jazz-club": ["jazz", 1],
-  church: ["recital", 1],
-  museum: ["recital", 0.5],
-  library: ["recital", 0.5],
-  bookshop: ["recital", 0.5],
-};
+/** "Jazz" says little about whether there is a concert, and much about what it is like if there is one. */
+const STYLE_AS_CATEGORY = 0.45;
+const STYLE_GAIN = 1.6;
+
+/** Hints count for more when they are all there is: the evidence is scaled up towards this many points. */
+const LEAST_POINTS = 1.6;
+const MAX_LIFT = POINTS.likely / POINTS.hint;
+
+/** A category that the source gives, or food or a market that the words name, keeps this much of its strength beside any rival. */
+const KEPT = 0.8;
+const GOES_WITH_ANYTHING = new Set(["food", "market"]);
+
+/** A tag with less than this share of the best tag's points is an aside. */
+const ASIDE_SHARE = 0.4;
 
 const groupOf = (tag) => TAGS[tag].group;
+const highest = (values) => Math.max(0, ...values);
 
 function gatherPoints(words, places, kinds) {
   const expected = new Set(kinds.flatMap(({ tag, mayBe }) => [groupOf(tag), ...mayBe]));
-  const trust = (tag) => (kinds.length === 0 || expected.has(groupOf(tag)) ? 1 : K.off);
   const points = new Map();
-  for (const [tag, amount] of words) if (TAGS[tag].isActivity) points.set(tag, amount * trust(tag));
-  for (const { tag } of kinds) addPoints(points, tag, K.filed);
-  if (kinds.length === 0) for (const [place, strength] of places) if (USUAL[place]) addPoints(points, USUAL[place], K.usual * strength);
+  for (const [tag, amount] of words) {
+    if (!TAGS[tag].isActivity) continue;
+    const isExpected = kinds.length === 0 || expected.has(groupOf(tag));
+    points.set(tag, amount * (isExpected ? 1 : OFF_CATEGORY[amount >= NAMED_POINTS ? "named" : "suggested"]));
+  }
+  for (const { tag, trust = 1 } of kinds) addPoints(points, tag, (FILED_POINTS * trust) / kinds.length ** 0.7);
+  for (const [place, strength] of kinds.length === 0 ? places : []) {
+    if (USUAL_PROGRAMME[place]) addPoints(points, USUAL_PROGRAMME[place], USUAL_POINTS * strength);
+  }
   return points;
 }
 
 function pointsByCategory(points) {
   const totals = new Map();
-  for (const [tag, amount] of points) addPoints(totals, groupOf(tag), TAGS[tag].style ? amount * K.style : amount);
-  for (const [category, total] of totals) totals.set(category, K.cap * Math.tanh(total / K.cap));
+  for (const [tag, amount] of points) addPoints(totals, groupOf(tag), TAGS[tag].style ? amount * STYLE_AS_CATEGORY : amount);
   return totals;
 }
 
-/** 1 for a rival that is nearly level with the leader, and falling fast for one that trails. */
-const standing = (points, best, power) => Math.min(1, points / (best * K.even)) ** power;
-
 function addRooms(points, places) {
-  for (const [place, strength] of places) if (ROOMS[place]) addPoints(points, ROOMS[place][0], K.room * ROOMS[place][1] * strength);
+  for (const [place, strength] of places) if (ROOMS[place]) addPoints(points, ROOMS[place].tag, ROOMS[place].points * strength);
 }
+
+/** 1 for the leader, and falling fast for a rival that trails it. */
+const standing = (points, best) => (points / best) ** 1.4;
 
 function sideStandings(points) {
   const [loud, hushed] = ["loud", "hushed"].map((side) => pointsWhere(points, (tag) => TAGS[tag].side === side));
   const best = Math.max(loud, hushed);
-  return { loud: standing(loud, best, K.sidePow), hushed: standing(hushed, best, K.sidePow) };
+  return { loud: standing(loud, best), hushed: standing(hushed, best) };
 }
 
 function fadeBroadTags(strengths, kinds) {
   for (const [tag, strength] of strengths) {
-    if (!TAGS[tag].broad) continue;
-    const replacedBy = [groupOf(tag), ...kinds.filter((kind) => kind.tag === tag).flatMap((kind) => kind.mayBe)];
-    const precise = [...strengths].filter(([other]) => !TAGS[other].broad && replacedBy.includes(groupOf(other)));
-    const rival = Math.max(0, ...precise.map(([other, value]) => (groupOf(other) === "music" ? value : value ** 3)));
-    strengths.set(tag, strength * (1 - rival));
+    const { broad, group, yieldsTo = [] } = TAGS[tag];
+    if (!broad) continue;
+    const hidden = [group, ...(kinds.find((kind) => kind.tag === tag)?.mayBe ?? [])];
+    const replaces = (other) =>
+      !TAGS[other].broad && !kinds.some((kind) => kind.tag === other) && (hidden.includes(groupOf(other)) || yieldsTo.includes(other));
+    // Any sign of a style settles what a concert is like. Elsewhere it takes a strong tag to replace the broad one.
+    const rivals = [...strengths].filter(([other]) => replaces(other)).map(([other, value]) => (groupOf(other) === "music" ? value : value ** 3));
+    strengths.set(tag, strength * (1 - highest(rivals)));
   }
 }
 
@@ -89,21 +81,24 @@ function fadeBroadTags(strengths, kinds) {
 export function readActivities({ words, places, kinds }) {
   const points = gatherPoints(words, places, kinds);
   const totals = pointsByCategory(points);
-  const best = Math.max(0, ...totals.values());
+  const best = highest(totals.values());
   const strengths = new Map();
   if (best === 0) return { category: "other", strengths };
 
-  // A mere hint counts for more when it is all there is.
-  const lift = Math.max(1, Math.min(K.lift / best, POINTS.likely / POINTS.hint));
+  const lift = Math.max(1, Math.min(MAX_LIFT, LEAST_POINTS / pointsWhere(totals, () => true)));
   const music = strengthOf((totals.get("music") ?? 0) * lift);
   if (music > 0) addRooms(points, places);
   const sides = sideStandings(points);
+  const aside = ASIDE_SHARE * highest([...points].map(([tag, amount]) => (TAGS[tag].broad ? 0 : amount)));
   const filed = new Set(kinds.map(({ tag }) => groupOf(tag)));
+
   for (const [tag, amount] of points) {
     const { group, side } = TAGS[tag];
-    const place = Math.max(standing(totals.get(group), best, K.pow), filed.has(group) ? K.floor : 0);
-    const own = group === "music" && side ? music * strengthOf(amount * lift * K.styleGain) : strengthOf(amount * lift);
-    strengths.set(tag, own * place * (side ? sides[side] : 1));
+    const own = group === "music" && side ? music * strengthOf(amount * lift * STYLE_GAIN) : strengthOf(amount * lift);
+    const isCompany = GOES_WITH_ANYTHING.has(group) && amount >= 2;
+    const kept = isCompany ? KEPT : filed.has(group) ? KEPT / kinds.length ** 0.3 : 0;
+    const prominence = isCompany ? 1 : Math.min(1, amount / aside);
+    strengths.set(tag, own * Math.max(kept, standing(totals.get(group), best)) * prominence * (sides[side] ?? 1));
   }
   fadeBroadTags(strengths, kinds);
   return { category: [...totals].find(([, total]) => total === best)[0], strengths };

@@ -5,8 +5,8 @@ export const COMMA = ",";
 
 const MAX_CHARACTERS = 4000;
 const LINKS = /(?:https?:\/\/|www\.)\S+/g;
-// A dot after one letter is an initial ("via G. Verdi"), and one before a digit is part of a time or a price.
-const TOKENS = /[a-z]+|\d+|,|[|!?;\n•]|(?<!\b[a-z])\.(?!\d)|\s[-–—]\s/g;
+// A dot after one letter is an initial ("via G. Verdi"), and one before a digit is part of a time or a price. "5 - 9" is a range.
+const TOKENS = /[a-z]+|\d+|,|[|!?;\n•]|(?<!\b[a-z])\.(?!\d)|(?<!\d)\s[-–—]\s|\s[-–—]\s(?!\d)/g;
 
 const fold = (text) => text.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
 const isWord = (token) => token[0] >= "0" && token[0] <= "z" && !";?".includes(token[0]);

@@ -1,7 +1,7 @@
 import { DAY_MS, italianDay } from "#core";
 
 /** How much of Italian cultural life moves outdoors in each month, from January. */
-const WARMTH = [0, 0, 0, 0.15, 0.6, 1, 1, 1, 0.8, 0.2, 0, 0];
+const WARMTH = [0, 0, 0, 0.15, 0.6, 1, 1, 1, 0.85, 0.2, 0, 0];
 
 /** From 0 in winter to 1 in summer. A run is judged a little way in, so that a season which opens in late April counts as summer. */
 export function warmthOf({ starts_at, listed_until = starts_at, hints }) {

@@ -2,60 +2,56 @@
 import { LRUCache } from "lru-cache";
 import { DAY_MS, italianTime } from "#core";
 import { readActivities } from "./activities.js";
+import { readAudience } from "./audience.js";
 import { addPoints, POINTS, strengthOf } from "./points.js";
 import { warmthOf } from "./season.js";
-import { pointsOfPlace, readSetting, settingPoints } from "./setting.js";
+import { placePoints, readSetting } from "./setting.js";
 import { readCategories } from "./source-categories.js";
 import { TAGS } from "./vocabulary/index.js";
 import { pointsInText } from "./words.js";
 
-export const T = { title: 1, titleFiled: 0.6, kidsTalk: 0.4 };
+/** A title is often the name of a work, so its vaguer words yield to a source that files its events. */
+const TITLE_BESIDE_CATEGORY = 0.6;
 
-// Every date of a series has the same text.
-const textPoints = new LRUCache({ max: 500, memoMethod: pointsInText });
-const pointsIn = (text) => (text ? textPoints.memo(text) : new Map());
+/** "Teatro" is a hint in a sentence, and a statement when a source files the event under it. */
+const LABEL_GAIN = 2;
+
+const LONG_RUN_MS = 14 * DAY_MS;
+const LATE_START = "22:30";
+const WEAKEST = 0.05;
+
+// Every date of a series has the same text, and a venue's season often shares one description.
+const knownTexts = new LRUCache({ max: 500, memoMethod: pointsInText });
+const pointsIn = (text) => (text ? knownTexts.memo(text) : []);
 
 function pointsInWords({ title, description, description_en, source_tags }, { kinds, others }) {
   const points = new Map(pointsIn(description));
   // A translation says the same again, so it adds only what the original lacks.
   for (const [tag, amount] of pointsIn(description_en)) points.set(tag, Math.max(amount, points.get(tag) ?? 0));
-  // A title is often the name of a work, so it yields to a source that files its events.
-  for (const [tag, amount] of pointsIn(title)) addPoints(points, tag, amount * (kinds.length > 0 && amount < POINTS.sure ? T.titleFiled : T.title));
-  for (const [tag, amount] of pointsIn([...others, ...(source_tags ?? [])].join(". "))) addPoints(points, tag, amount);
+  for (const [tag, amount] of pointsIn(title))
+    addPoints(points, tag, kinds.length > 0 && amount < POINTS.sure ? amount * TITLE_BESIDE_CATEGORY : amount);
+  for (const [tag, amount] of pointsIn([...others, ...(source_tags ?? [])].join(". "))) addPoints(points, tag, amount * LABEL_GAIN);
   return points;
 }
 
-function addTiming(points, { starts_at, listed_until, time_known, hints }) {
-  if (listed_until - starts_at > 14 * DAY_MS) addPoints(points, "exhibition", POINTS.hint);
-  if (time_known && italianTime(starts_at) >= "22:30") addPoints(points, "party", POINTS.hint);
+function addCircumstances(points, { starts_at, listed_until, time_known, hints, venue }) {
+  if (listed_until - starts_at > LONG_RUN_MS) addPoints(points, "exhibition", POINTS.hint);
+  if (time_known && italianTime(starts_at) >= LATE_START) addPoints(points, "party", POINTS.hint);
   if (hints?.online) addPoints(points, "online", POINTS.likely);
-}
-
-function readAudience(points, activities) {
-  const strength = (tag) => strengthOf(points.get(tag) ?? 0);
-  // Talks and exhibitions that mention children are mostly about them, not for them.
-  const forAdults = Math.max(...["talk", "book", "exhibition"].map((tag) => activities.get(tag) ?? 0));
-  const doubted = (tag) => strength(tag) * (1 - forAdults * (1 - T.kidsTalk * strength(tag) ** 4));
-  return [
-    ["children", doubted("children")],
-    ["families", doubted("families")],
-    ["online", strength("online")],
-  ];
+  // A venue's character may also say what it puts on, or for whom: an open-air cinema, a children's theatre.
+  for (const tag of venue?.character ?? []) if (TAGS[tag].isActivity || TAGS[tag].group === "audience") addPoints(points, tag, POINTS.sure / 2);
 }
 
 /** The event's `category`, and a Map of `strengths` by tag id. */
 export function readTags(event) {
   const source = readCategories(event.categories ?? []);
   const warmth = warmthOf(event);
-  const place = pointsOfPlace(event, warmth);
   const words = pointsInWords(event, source);
-  addTiming(words, event);
-  const setting = settingPoints({ words, place, warmth });
-  // A venue's list entry may also say what it puts on, or for whom: a children's theatre, an opera house.
-  for (const [tag, amount] of place) if (TAGS[tag].isActivity || TAGS[tag].group === "audience") addPoints(words, tag, amount / 2);
+  addCircumstances(words, event);
 
-  const places = new Map([...setting].map(([tag, amount]) => [tag, strengthOf(amount)]));
+  const places = new Map([...placePoints({ event, words, warmth })].map(([tag, points]) => [tag, strengthOf(points)]));
   const { category, strengths: activities } = readActivities({ words, places, kinds: source.kinds });
-  const strengths = [...activities, ...readAudience(words, activities), ...readSetting({ points: setting, activities, category, warmth })];
-  return { category: source.ours ?? category, strengths: new Map(strengths.filter(([, strength]) => strength >= 0.05)) };
+  const setting = readSetting({ points: placePoints({ event, words, warmth, category }), activities, category, warmth });
+  const strengths = [...activities, ...readAudience(words, activities), ...setting].filter(([, strength]) => strength >= WEAKEST);
+  return { category: source.ours ?? category, strengths: new Map(strengths) };
 }

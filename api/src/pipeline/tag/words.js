@@ -15,19 +15,25 @@ const SCOPE_INDEX = indexPhrases([...SCOPES.flatMap((scope) => pairs(scope.phras
 const PLACE_INDEX = indexPhrases(cuesOf(["named"]));
 
 // A listing says what it is at its head. Further down come biographies, credits and the rest of the programme.
-const HEAD_WORDS = 20;
-const FADE_WORDS = 45;
+const HEAD_WORDS = 12;
+const HALVING_WORDS = 35;
 const MAX_WORDS = 260;
-const prominence = (at) => Math.max(0.25, FADE_WORDS / (FADE_WORDS + Math.max(0, at - HEAD_WORDS)));
+
+/** Where and for whom may fairly come at the end, so those cues fade less. */
+const prominence = (depth, isActivity) => Math.max(isActivity ? 0.15 : 0.25, HALVING_WORDS / (HALVING_WORDS + Math.max(0, depth - HEAD_WORDS)));
 
 /** "(Italia/2024) di …" and "(133')" are how film listings give their credits. */
-const FILM_CREDITS = /\p{L}\/ ?(?:19|20)\d\d[),]|[( ]\d{2,3} ?['’′][)\]]/u;
+const FILM_CREDITS = /\p{L}\/ ?(?:19|20)\d\d[),]|[( ]\d{2,3} ?['’′][)\]]|\b(?:19|20)\d\d[,)] (?:durata )?\d{2,3} ?(?:min|['’′])/u;
+
+/** Feeds lose the line break in "Teatro per famiglieRegia di". */
+const GLUED = /(?<=[a-z]{4})(?=[A-Z])/g;
 
 function reaches(scope, marker, cue, tokens) {
   const follows = cue.from >= marker.to;
   if (!follows && cue.to > marker.from) return false;
   const [from, to] = follows ? [marker.to, cue.from] : [cue.to, marker.from];
   if (to - from >= ((follows ? scope.after : scope.before) ?? 0)) return false;
+  if (scope.acrossSentences) return true;
   const between = tokens.slice(from, to);
   return !between.includes(FULL_STOP) && !(scope.endsAtComma && between.includes(COMMA));
 }
@@ -43,19 +49,25 @@ function scopeFactor(cue, group, markers, tokens) {
   return factor;
 }
 
+const namesActivity = ({ meanings }) => meanings.some(({ tag, trust }) => trust === "sure" && TAGS[tag].isActivity);
+
 /** Points by tag for one text. Each further phrase of one tag and one trust counts for less, so a long text cannot pile them up. */
 export function pointsInText(text) {
   const points = new Map();
-  if (!text) return points;
-  const tokens = tokenise(text).slice(0, MAX_WORDS);
+  const tokens = tokenise(text.replace(GLUED, " ")).slice(0, MAX_WORDS);
   const markers = findPhrases(SCOPE_INDEX, tokens);
   const repeats = new Map();
-  for (const cue of [...findPhrases(TEXT_INDEX, tokens), ...findAges(tokens)]) {
-    for (const meaning of cue.meanings) {
-      const factor = meaning.tag ? scopeFactor(cue, TAGS[meaning.tag].group, markers, tokens) : 0;
+  const cues = [...findPhrases(TEXT_INDEX, tokens), ...findAges(tokens)];
+  // Dates and greetings may come first, so the words before an activity is first named count as half.
+  const head = (cues.find(namesActivity)?.from ?? 0) / 2;
+  for (const cue of cues) {
+    for (const meaning of cue.meanings.filter(({ tag }) => tag)) {
+      const { group, isActivity } = TAGS[meaning.tag];
+      const factor = scopeFactor(cue, group, markers, tokens);
       if (factor === 0) continue;
       addPoints(repeats, meaning, factor);
-      addPoints(points, meaning.tag, (POINTS[meaning.trust] * prominence(cue.from) * factor) / Math.max(1, repeats.get(meaning)));
+      const amount = POINTS[meaning.trust] * prominence(cue.from - head, isActivity) * factor;
+      addPoints(points, meaning.tag, amount / Math.max(1, repeats.get(meaning)));
     }
   }
   if (FILM_CREDITS.test(text)) addPoints(points, "film", POINTS.sure);

@@ -9,6 +9,7 @@ const SAME_ADDRESS_KM = 1.5;
 /** A name in the text may be the organiser's, so it counts only when the event is all but on the spot. */
 const SAME_SPOT_KM = 0.12;
 
+const IN_TOWN_KM = 6;
 const TEXT_CHARACTERS = 600;
 
 /** A city's known places: `{ name, lat, lon, addresses, spellings, character, summer }`. */
@@ -16,17 +17,16 @@ export const venuesOf = (cityId) => directoryOf(cityId).venues;
 
 const hasPosition = ({ lat, lon }) => Number.isFinite(lat) && Number.isFinite(lon);
 const isWithin = (km, listing, venue) => !hasPosition(listing) || distanceKm(listing, venue) <= km;
+const isAt = (listing, venue) => hasPosition(listing) && isWithin(SAME_ADDRESS_KM, listing, venue);
 const namedIn = (directory, text) => findPhrases(directory.byName, tokenise(text));
-
-function namesAnotherTown(town, cityId) {
-  const words = wordsOf(town).filter((word) => /^[a-z]{4,}$/.test(word));
-  return words.length > 0 && !words.includes(cityById(cityId).name_it.toLowerCase());
-}
 
 function venuesAt(directory, listing, { keys, town }) {
   const venues = keys.map((key) => directory.byAddress.get(key)).find(Boolean) ?? [];
-  if (venues.length > 0 && !hasPosition(listing) && namesAnotherTown(town, listing.city_id)) return [];
-  return venues.filter((venue) => isWithin(SAME_ADDRESS_KM, listing, venue));
+  const city = cityById(listing.city_id);
+  const townWords = wordsOf(town).filter((word) => /^[a-z]{4,}$/.test(word));
+  // An address that names the city is believed over a position, which a source's geocoder may have put in the next town.
+  if (townWords[0] === city?.name_it.toLowerCase()) return venues.filter((venue) => distanceKm(city, venue) <= IN_TOWN_KM || isAt(listing, venue));
+  return hasPosition(listing) || townWords.length === 0 ? venues.filter((venue) => isWithin(SAME_ADDRESS_KM, listing, venue)) : [];
 }
 
 // "Teatro Duse, sala piccola" is the Duse. "Bar di fronte al Teatro Duse" is not.
@@ -60,6 +60,6 @@ function findVenue(listing, address) {
 export function placeOf(listing) {
   const address = readAddress(listing.address);
   const venue = findVenue(listing, address) ?? null;
-  const { lat = null, lon = null } = hasPosition(listing) ? listing : (venue ?? {});
+  const { lat = null, lon = null } = venue && !isAt(listing, venue) ? venue : listing;
   return { venue_name: venue?.name ?? (listing.venue_name || address.label), lat, lon, venue };
 }

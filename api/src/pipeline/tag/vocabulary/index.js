@@ -1,7 +1,8 @@
 // The words that tell what an event is. They describe events, never people: no entry is a word for how someone feels.
 //
 // Each tag lists its phrases by how far they can be trusted: `sure` names the thing, `likely` usually means it, and `hint` needs company.
-// A `broad` tag ("concert") gives way to a precise one. A `style` ("jazz") may also be the subject of a book or a film.
+// A `broad` tag ("concert") gives way to a precise one of its category, or to one that it `yieldsTo`.
+// A `style` ("jazz") may also be the subject of a book or a film.
 // A `side` says whether the music is loud or hushed.
 import { AUDIENCE } from "./audience.js";
 import { FOOD, MARKET, OTHER, SPORT, WORKSHOP } from "./doing.js";
