@@ -32,6 +32,7 @@ export const SCOPES = [
     factor: 0.15,
   },
   { phrases: `ridott(o|i), intero, riduzion(e|i)`, after: 30, acrossSentences: true, only: ["audience"], factor: 0.15 },
+  { phrases: `(solo|soli) adulti, per (soli |)(insegnanti|docenti|educatori)`, before: 6, after: 6, only: ["audience"], factor: 0.15 },
   { phrases: `anche, in presenza e, prenotazion(e|i), iscrizion(e|i), biglietti, also`, after: 3, only: ["audience"], factor: 0.4 },
   {
     // Who runs an event says little about it: "a cura del Coro Alpino" may be a dinner.
