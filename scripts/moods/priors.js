@@ -20,8 +20,8 @@ export const PRIORS = {
     match: 0.55,
     "food-fair": 0.55,
     "street-party": 0.8,
-    club: 0.2,
-    "big-stage": 0.28,
+    club: 0.38,
+    "big-stage": 0.38,
   },
   "slow-walk": {
     "guided-visit": 0.88,

@@ -39,8 +39,10 @@ function gatherPoints(words, places, kinds) {
     points.set(tag, amount * (isExpected ? 1 : OFF_CATEGORY[amount >= NAMED_POINTS ? "named" : "suggested"]));
   }
   for (const { tag, trust = 1 } of kinds) addPoints(points, tag, (FILED_POINTS * trust) / kinds.length ** 0.7);
-  for (const [place, strength] of kinds.length === 0 ? places : []) {
-    if (USUAL_PROGRAMME[place]) addPoints(points, USUAL_PROGRAMME[place], USUAL_POINTS * strength);
+  for (const [place, strength] of places) {
+    const usual = USUAL_PROGRAMME[place];
+    const isOpen = kinds.length === 0 || (kinds.length > 1 && kinds.some(({ tag }) => tag === usual));
+    if (usual && isOpen) addPoints(points, usual, USUAL_POINTS * strength);
   }
   return points;
 }
@@ -51,8 +53,10 @@ function pointsByCategory(points) {
   return totals;
 }
 
+// The room is a guess at the style, so it matters less the more the words say.
 function addRooms(points, places) {
-  for (const [place, strength] of places) if (ROOMS[place]) addPoints(points, ROOMS[place].tag, ROOMS[place].points * strength);
+  const guess = 1 / (1 + pointsWhere(points, (tag) => TAGS[tag].style) / POINTS.sure);
+  for (const [place, strength] of places) if (ROOMS[place]) addPoints(points, ROOMS[place].tag, ROOMS[place].points * strength * guess);
 }
 
 /** 1 for the leader, and falling fast for a rival that trails it. */
@@ -87,7 +91,8 @@ export function readActivities({ words, places, kinds }) {
 
   const lift = Math.max(1, Math.min(MAX_LIFT, LEAST_POINTS / pointsWhere(totals, () => true)));
   const music = strengthOf((totals.get("music") ?? 0) * lift);
-  if (music > 0) addRooms(points, places);
+  const [category] = [...totals].find(([, total]) => total === best);
+  if (music > 0 && category !== "nightlife") addRooms(points, places);
   const sides = sideStandings(points);
   const aside = ASIDE_SHARE * highest([...points].map(([tag, amount]) => (TAGS[tag].broad ? 0 : amount)));
   const filed = new Set(kinds.map(({ tag }) => groupOf(tag)));
@@ -101,5 +106,5 @@ export function readActivities({ words, places, kinds }) {
     strengths.set(tag, own * Math.max(kept, standing(totals.get(group), best)) * prominence * (sides[side] ?? 1));
   }
   fadeBroadTags(strengths, kinds);
-  return { category: [...totals].find(([, total]) => total === best)[0], strengths };
+  return { category, strengths };
 }

@@ -1,6 +1,6 @@
 // What a kind of place says about the events in it.
 
-/** What it puts on, when the source gives no category. */
+/** What it puts on, when the source gives no category, or several to choose from. */
 export const USUAL_PROGRAMME = {
   "theatre-hall": "show",
   "cinema-hall": "film",
@@ -29,11 +29,14 @@ export const ROOMS = {
   courtyard: room("recital", 0.3),
 };
 
-/** The categories that a hall lends its atmosphere to. An exhibition in a theatre's foyer dims no lights. */
+/**
+ * The categories that a hall lends its atmosphere to. An exhibition in a theatre's foyer dims no lights,
+ * and a string quartet in a club fills no dance floor.
+ */
 export const BUILT_FOR = {
   "theatre-hall": ["theatre", "music"],
   "cinema-hall": ["cinema"],
   "concert-hall": ["music"],
-  club: ["music", "nightlife"],
-  "big-stage": ["music", "nightlife", "theatre"],
+  club: ["nightlife", "theatre", "other"],
+  "big-stage": ["nightlife", "theatre", "other"],
 };

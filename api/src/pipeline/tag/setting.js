@@ -13,7 +13,7 @@ const OUT_BY_NATURE = {
   "street-party": 1.5,
   "food-fair": 1.2,
   market: 0.7,
-  "guided-visit": 0.5,
+  "guided-visit": 0.3,
   fair: 0.3,
 };
 
@@ -55,7 +55,7 @@ const SQUARE_POINTS = { winter: 0.4, summer: 1.5 };
 /** In "Via del Parco 3" the park is only the street's name. */
 const STREET = /^(?:via|viale|vicolo|corso|piazza|largo|strada)\b/i;
 
-const isPlace = (tag) => !TAGS[tag].isActivity && TAGS[tag].group !== "audience";
+const isPlace = (tag) => TAGS[tag].isPlace;
 const isOutdoors = (tag) => TAGS[tag].group === "outdoors";
 const isIndoors = (tag) => TAGS[tag].group === "indoors";
 const between = (winter, summer, warmth) => winter + (summer - winter) * warmth;

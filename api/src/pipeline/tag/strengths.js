@@ -39,7 +39,7 @@ function addCircumstances(points, { starts_at, listed_until, time_known, hints, 
   if (time_known && italianTime(starts_at) >= LATE_START) addPoints(points, "party", POINTS.hint);
   if (hints?.online) addPoints(points, "online", POINTS.likely);
   // A venue's character may also say what it puts on, or for whom: an open-air cinema, a children's theatre.
-  for (const tag of venue?.character ?? []) if (TAGS[tag].isActivity || TAGS[tag].group === "audience") addPoints(points, tag, POINTS.sure / 2);
+  for (const tag of venue?.character ?? []) if (!TAGS[tag].isPlace) addPoints(points, tag, POINTS.sure / 2);
 }
 
 /** The event's `category`, and a Map of `strengths` by tag id. */

@@ -6,13 +6,18 @@ import { TAGS } from "./vocabulary/index.js";
 import { FALSE_FRIENDS, SCOPES } from "./vocabulary/scopes.js";
 
 const pairs = (list, meaning) => phrasesIn(list).map((phrase) => [phrase, meaning]);
-const cuesOf = (trusts) => Object.keys(TAGS).flatMap((tag) => trusts.flatMap((trust) => pairs(TAGS[tag][trust], { tag, trust })));
+const cuesOf = (tags, trusts) => tags.flatMap((tag) => trusts.flatMap((trust) => pairs(TAGS[tag][trust], { tag, trust })));
+const tagsWhere = (test) => Object.keys(TAGS).filter((tag) => test(TAGS[tag]));
+const textIndexOf = (test) => indexPhrases([...cuesOf(tagsWhere(test), Object.keys(POINTS)), ...pairs(FALSE_FRIENDS, {})]);
 
-const CUES = cuesOf(Object.keys(POINTS));
-const TEXT_INDEX = indexPhrases([...CUES, ...pairs(FALSE_FRIENDS, {})]);
-// Scopes are looked for apart, since their words often begin a cue too: "laboratorio di", "in piazza".
+// What, for whom, where and the scopes are each looked for apart, since their phrases share words: "cena in piazza", "corso per bambini".
+const TEXT_INDEXES = [
+  textIndexOf(({ isActivity }) => isActivity),
+  textIndexOf(({ group }) => group === "audience"),
+  textIndexOf(({ isPlace }) => isPlace),
+];
 const SCOPE_INDEX = indexPhrases([...SCOPES.flatMap((scope) => pairs(scope.phrases, scope)), ...pairs(FALSE_FRIENDS, {})]);
-const PLACE_INDEX = indexPhrases(cuesOf(["named"]));
+const PLACE_INDEX = indexPhrases(cuesOf(Object.keys(TAGS), ["named"]));
 
 // A listing says what it is at its head. Further down come biographies, credits and the rest of the programme.
 const HEAD_WORDS = 12;
@@ -49,7 +54,7 @@ function scopeFactor(cue, group, markers, tokens) {
   return factor;
 }
 
-const namesActivity = ({ meanings }) => meanings.some(({ tag, trust }) => trust === "sure" && TAGS[tag].isActivity);
+const namesActivity = ({ meanings }) => meanings.some(({ tag, trust }) => tag && trust !== "hint" && TAGS[tag].isActivity);
 
 /** Points by tag for one text. Each further phrase of one tag and one trust counts for less, so a long text cannot pile them up. */
 export function pointsInText(text) {
@@ -57,7 +62,7 @@ export function pointsInText(text) {
   const tokens = tokenise(text.replace(GLUED, " ")).slice(0, MAX_WORDS);
   const markers = findPhrases(SCOPE_INDEX, tokens);
   const repeats = new Map();
-  const cues = [...findPhrases(TEXT_INDEX, tokens), ...findAges(tokens)];
+  const cues = [...TEXT_INDEXES.flatMap((index) => findPhrases(index, tokens)), ...findAges(tokens)];
   // Dates and greetings may come first, so the words before an activity is first named count as half.
   const head = (cues.find(namesActivity)?.from ?? 0) / 2;
   for (const cue of cues) {

@@ -14,6 +14,7 @@ function readList(cityId) {
     lon: Number(row.lon),
     addresses: split(row.addresses, "|"),
     spellings: split(row.spellings, "|"),
+    clues: split(row.clues, "|"),
     character: split(row.character, " "),
     summer: split(row.summer, " "),
   }));
@@ -24,11 +25,12 @@ function indexList(venues) {
   for (const venue of venues) {
     for (const key of venue.addresses.map((address) => readAddress(address).keys[0])) byAddress.set(key, [...(byAddress.get(key) ?? []), venue]);
   }
-  const byName = indexPhrases(venues.flatMap((venue) => [venue.name, ...venue.spellings].map((name) => [name, venue])));
-  return { venues, byAddress, byName };
+  const indexOf = (phrasesOf) => indexPhrases(venues.flatMap((venue) => phrasesOf(venue).map((phrase) => [phrase, venue])));
+  const namesOf = (venue) => [venue.name, ...venue.spellings];
+  return { venues, byAddress, byName: indexOf(namesOf), byClue: indexOf((venue) => [...namesOf(venue), ...venue.clues]) };
 }
 
 const DIRECTORIES = new Map(CITY_IDS.map((cityId) => [cityId, indexList(readList(cityId))]));
 
-/** A city's `venues`, with the indexes `byAddress` and `byName`. */
+/** A city's `venues`, with the indexes `byAddress`, `byName` and `byClue`. A clue tells apart the venues of one address, and means nothing elsewhere. */
 export const directoryOf = (cityId) => DIRECTORIES.get(cityId) ?? indexList([]);

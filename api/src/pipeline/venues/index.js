@@ -1,5 +1,5 @@
 import { cityById, distanceKm } from "#core";
-import { findPhrases, tokenise, wordsOf } from "../tag/phrases.js";
+import { COMMA, findPhrases, FULL_STOP, tokenise, wordsOf } from "../tag/phrases.js";
 import { readAddress } from "./address.js";
 import { directoryOf } from "./directory.js";
 
@@ -9,16 +9,17 @@ const SAME_ADDRESS_KM = 1.5;
 /** A name in the text may be the organiser's, so it counts only when the event is all but on the spot. */
 const SAME_SPOT_KM = 0.12;
 
+/** A venue farther than this from the centre is in a neighbouring town. */
 const IN_TOWN_KM = 6;
+
 const TEXT_CHARACTERS = 600;
 
-/** A city's known places: `{ name, lat, lon, addresses, spellings, character, summer }`. */
+/** A city's known places: `{ name, lat, lon, addresses, spellings, clues, character, summer }`. */
 export const venuesOf = (cityId) => directoryOf(cityId).venues;
 
 const hasPosition = ({ lat, lon }) => Number.isFinite(lat) && Number.isFinite(lon);
 const isWithin = (km, listing, venue) => !hasPosition(listing) || distanceKm(listing, venue) <= km;
 const isAt = (listing, venue) => hasPosition(listing) && isWithin(SAME_ADDRESS_KM, listing, venue);
-const namedIn = (directory, text) => findPhrases(directory.byName, tokenise(text));
 
 function venuesAt(directory, listing, { keys, town }) {
   const venues = keys.map((key) => directory.byAddress.get(key)).find(Boolean) ?? [];
@@ -29,15 +30,17 @@ function venuesAt(directory, listing, { keys, town }) {
   return hasPosition(listing) || townWords.length === 0 ? venues.filter((venue) => isWithin(SAME_ADDRESS_KM, listing, venue)) : [];
 }
 
-// "Teatro Duse, sala piccola" is the Duse. "Bar di fronte al Teatro Duse" is not.
+// "Teatro Duse sala piccola" is the Duse. "Bar di fronte al Teatro Duse" is not, and nor is "Link Café" the Link.
 function venueCalled(directory, listing, name) {
-  const [first] = namedIn(directory, name);
-  return first?.from === 0 ? first.meanings.find((venue) => isWithin(SAME_ADDRESS_KM, listing, venue)) : undefined;
+  const tokens = tokenise(name);
+  const [first] = findPhrases(directory.byName, tokens);
+  const isWholeName = first?.from === 0 && (first.to > 1 || [undefined, COMMA, FULL_STOP].includes(tokens[1]));
+  return isWholeName ? first.meanings.find((venue) => isWithin(SAME_ADDRESS_KM, listing, venue)) : undefined;
 }
 
-function venueInText(directory, listing, isCandidate) {
+function venueInText(index, listing, isCandidate) {
   const text = [listing.address, listing.title, listing.description?.slice(0, TEXT_CHARACTERS)].join(" | ");
-  return namedIn(directory, text)
+  return findPhrases(index, tokenise(text))
     .flatMap(({ meanings }) => meanings)
     .find(isCandidate);
 }
@@ -49,10 +52,10 @@ function findVenue(listing, address) {
   const here = venuesAt(directory, listing, address);
   if (here.length === 1) return here[0];
   // Where one address hosts several venues the text decides, and the first in the list stands for the rest.
-  if (here.length > 1) return venueInText(directory, listing, (venue) => here.slice(1).includes(venue)) ?? here[0];
+  if (here.length > 1) return venueInText(directory.byClue, listing, (venue) => here.slice(1).includes(venue)) ?? here[0];
   return (
     venueCalled(directory, listing, listing.address) ??
-    (hasPosition(listing) ? venueInText(directory, listing, (venue) => isWithin(SAME_SPOT_KM, listing, venue)) : undefined)
+    (hasPosition(listing) ? venueInText(directory.byName, listing, (venue) => isWithin(SAME_SPOT_KM, listing, venue)) : undefined)
   );
 }
 

@@ -6,7 +6,7 @@ export const AUDIENCE = {
       camp(o|i) estiv(o|i), summer camp, fantateatro, stagione junior, scuol(a|e) (primaria|primarie|dell infanzia),
       piccoli (lettori|artisti|esploratori|scienziati|chef|spettatori), testoni ragazzi, estate ragazzi, grest,
       (alunni|bambini) delle (elementari|scuole), sezione ragazzi, fascia (0|1|2|3|4|5|6), giovani (scienziati|lettori|esploratori),
-      ti leggo una storia, storie piccine, ora (delle storie|della fiaba|della favola), (bimbi|bambini|famiglie) a teatro`,
+      ti leggo una storia, storie piccine, ora (delle storie|della fiaba|della favola), (bimbi|bambini|famiglie) a teatro, per bimb`,
     likely: `bambin(i|e|), bimb(i|e), kids, kinder, baby, piu piccoli, piccolissimi, neonati, per ragazz(i|e), cappuccetto rosso, tre porcellini,
       gatto con gli stivali, hansel e gretel, brutto anatroccolo, musicanti di brema, biancaneve, pollicino, soldatino di stagno, mago di oz,
       libro della giungla, bella addormentata, andersen, fratelli grimm, gruffalo, pimpa, kid s, (diritti|giornata) dell infanzia,
@@ -27,7 +27,7 @@ export const AUDIENCE = {
     likely: `families, family, marionette, film d animazione, carton(e|i) animat(o|i), disney, pixar, clown, bolle di sapone, caccia al tesoro,
       fagiolino, sganapino, elfi, fattoria didattica, arriva santa lucia, burattini, (le|delle|alle) loro famiglie, con le famiglie, famiglie con,
       cinema d animazione`,
-    hint: `genitori, circo, pupazzi, halloween, carnevale, animazione, (per|di) tutte le eta, famiglie`,
+    hint: `circo, pupazzi, halloween, carnevale, animazione, (per|di) tutte le eta, famiglie`,
   },
   online: {
     sure: `(evento|incontro|incontri|conferenza|corso|laboratorio|presentazione|solo|esclusivamente|edizione|modalita|mostra|visita|lezione) (online|on line|in streaming),

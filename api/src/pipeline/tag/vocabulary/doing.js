@@ -3,7 +3,7 @@ export const WORKSHOP = {
     sure: `laborator(io|i), workshop(s|), laboratorial(e|i), hands on, hackathon, repair cafe, ciclofficina, disegno dal vero, life drawing,
       atelier creativ(o|i), attivita (creativa|creative|manuali|pratiche|didattica|didattiche), mani in pasta,
       (prova|prove|parte|lezioni) pratic(a|he), teorico (pratico|pratici|pratica|esperienziali), giornata ecologica, puliamo, plogging, clean up,
-      pulizia (del|dei|delle|della) (parco|fiume|sentieri|spiaggia|spiagge|quartiere), pulizia ecologica`,
+      pulizia (del|dei|delle|della) (parco|fiume|sentieri|spiaggia|spiagge|quartiere), pulizia ecologica, scrittura creativa`,
     likely: `lab, costruiamo, costruiremo, creiamo, creeremo, realizzeremo, impar(a|iamo|eremo|are|erai|eranno) a, esperimenti, esperienzial(e|i),
       atelier, crea il tuo, crea la tua, fai da te, lavoretti, learn (to|how), volontariato ambientale,
       (decoriamo|prepariamo|disegniamo|coloriamo|dipingiamo|realizziamo|impastiamo|piantiamo|cuciniamo),
@@ -15,14 +15,14 @@ export const WORKSHOP = {
   course: {
     sure: `cors(o|i) (di|base|gratuito|gratuiti|pratico|intensivo|serale|per|introduttivo|avanzato|online), lezion(e|i) (di prova|pratica|pratiche),
       lezion(e|i) di (ballo|danza|tango|swing|canto|cucina|disegno|chitarra|pittura), stage di, (cooking|dance|drawing|painting) class(es|),
-      summer school, kurs`,
-    likely: `course(s|), classes, principianti, beginners, lezione aperta, open day, (i|dei|nuovi) corsi, pratica (aperta|di|guidata|con),
-      lezioni aperte, masterclass, master class`,
+      summer school, kurs, pratica (aperta|guidata), lezioni aperte, open class`,
+    likely: `course(s|), classes, principianti, beginners, lezione aperta, open day, (i|dei|nuovi) corsi, masterclass, master class, class,
+      pratica (di|con)`,
     hint: `corsi, introduzione (alla|al|all)`,
   },
   crafts: {
     sure: `uncinetto, crochet, knit(ting|), lavoro a maglia, origami, sferruzz(are|iamo), drink (and |n |)draw, sketch(ing|crawl), urban sketchers,
-      scrittura creativa`,
+      lavorare (a maglia|ai ferri)`,
     hint: `ceramica, cucito, ricamo, collage, acquerello, argilla, serigrafia, giardinaggio, calligrafia, legatoria, coding, robotica, riciclo,
       pottery`,
     likely: `gomitoli, ferri da maglia, macrame, decoupage`,
@@ -30,16 +30,17 @@ export const WORKSHOP = {
   "table-games": {
     sure: `gioc(o|hi) (da tavolo|in scatola|di ruolo|di societa|di carte), board game(s|), boardgame(s|), game(s|) night,
       serat(a|e) (giochi|ludica|ludiche|di giochi), burraco, briscola, tombol(a|ata), quiz, pub quiz, bingo, dungeons,
-      torneo di (scacchi|carte|scopa), circolo (di |degli |)scacchi`,
+      torneo di (scacchi|carte|scopa), circolo (di |degli |)scacchi, gara di (briscola|scopa|burraco|tressette|carte), tressette, pinnacola,
+      tombolone, risiko, giochi di strategia`,
     likely: `scacchi, chess`,
   },
   games: {
     sure: `cacci(a|e) al tesoro, treasure hunt, escape room, (pomeriggio|giornata|mattinata) di gioc(o|hi),
       giochi (antichi|di una volta|di legno|in legno|per|e laboratori), ludobus, urban game, orienteering, lan party`,
-    likely: `giochi, giochiamo, ludoteca, ludic(o|a|i|he), games, videogiochi`,
+    likely: `giochi, giochiamo, ludoteca, ludic(o|a|i|he), games, videogiochi, gaming`,
     hint: `gioco, giocare, giocando`,
   },
-  jam: { sure: `jam, jam session, drum circle, canto collettivo, palco aperto`, likely: `open mic, microfono aperto` },
+  jam: { sure: `jam, jam session, drum circle, canto collettivo, palco aperto, open mic`, likely: `microfono aperto` },
 };
 
 export const SPORT = {
@@ -48,7 +49,8 @@ export const SPORT = {
       attivita (sportiva|sportive|motoria|fisica), (prove|discipline|dimostrazioni) sportive, parkour, autodifesa, difesa personale, acquagym,
       dimostrazione sportiva, giornata dello sport`,
     likely: `sport(s|), sportiv(o|a|i|e), gar(a|e), pallavolo, volley, basket, calcetto, tennis, padel, rugby, nuoto, pattinaggio, skate, bocce,
-      judo, karate, ping pong, arti marziali, climbing, capoeira`,
+      judo, karate, ping pong, arti marziali, climbing, capoeira, atletica, ginnasti, pallacanestro, scherma, tiro con l arco, beach volley,
+      minivolley, golf`,
     hint: `calcio, atleti, squadre, football, trofeo`,
   },
   "outdoor-sport": {
@@ -80,18 +82,19 @@ export const FOOD = {
   },
   tasting: {
     sure: `degustazion(e|i), tasting(s|), verkostung, cantine aperte, calici di stelle, enogastronomic(o|a|i|he), wine (tour|festival),
-      frantoi aperti`,
+      frantoi aperti, cena degustazione, percorso (del gusto|gastronomico), mangialonga, magnalonga, visita in cantina`,
     likely: `assaggi(o|), degustare, sommelier, vin(o|i), wine(s|), birr(a|e) artigianal(e|i), prodotti tipici, show cooking, showcooking,
       vignaioli, cantine, novello, salumi, vin(o|i) (nuovo|locali|del territorio), prodotti (locali|del territorio)`,
     hint: `sapori, gusto, birr(a|e), beer, calic(e|i), formaggi, cioccolato, chef, specialita, cibo, food, cucina, olio`,
   },
   meal: {
     sure: `(cena|cene|pranzo|pranzi) (sociale|sociali|popolare|conviviale|solidale|benefit|di beneficenza|di quartiere|di strada|in piazza|in bianco|condivisa|condiviso|comunitario|a tema|con delitto|spettacolo|sotto le stelle),
-      brunch, pic nic, picnic, grigliat(a|e), tavolat(a|e), spaghettata, pastasciutta, polentata, pizzata, risottata, supper club, potluck, cenone,
+      brunch, grigliat(a|e), tavolat(a|e), spaghettata, pastasciutta, polentata, pizzata, risottata, supper club, potluck, cenone,
       (tortellata|cocomerata|anguriata|maccheronata|braciolata|porchettata|gnoccata|panzerottata|fagiolata|bruschettata|crescentinata),
       (cena|pranzo) (con|a base di|di gala|degli), cena di (mezza estate|natale|ferragosto|fine estate|autofinanziamento),
-      pranzo di (natale|ferragosto|pasqua|pasquetta|comunita)`,
-    likely: `cen(a|e), pranzo, colazion(e|i), dinner, lunch, menu`,
+      pranzo di (natale|ferragosto|pasqua|pasquetta|comunita), (un|il|al|grande) (picnic|pic nic), (picnic|pic nic) (in|nel|sul|al|sotto|tra|di),
+      cucina (condivisa|di comunita), shared (kitchen|meal|dinner|table)`,
+    likely: `cen(a|e), pranzo, colazion(e|i), dinner, lunch, menu, picnic, pic nic`,
     hint: `merenda, piatti, tavola`,
   },
   "food-fair": {
@@ -99,7 +102,8 @@ export const FOOD = {
       beer fest(ival|),
       fest(a|ival) (della|del|dell|dei|delle|degli) (birra|vino|uva|castagna|castagne|tartufo|zucca|polenta|pane|olio|pesce|fungo|funghi|cioccolato|gnocco|pizza|vendemmia|fragole|ciliegie|mela|salsiccia|porchetta|gelato),
       cucina (tipica|aperta|casalinga), (ricco|fornito) stand, fornitissima cucina, specialita gastronomiche`,
-    likely: `gastronomic(o|a|i|he), caldarroste, piatti tipici, punt(o|i) ristoro, apertura (cucine|stand)`,
+    likely: `gastronomic(o|a|i|he), caldarroste, piatti tipici, punt(o|i) ristoro, apertura (cucine|stand), festa (gastronomica|enogastronomica),
+      cucine aperte, menu tipico`,
   },
 };
 
@@ -127,9 +131,9 @@ export const OTHER = {
       festa di (san|sant|santa|santo), festa della madonna, street (party|parade|festival), block party, carri (allegorici|mascherati),
       sfilata (di carnevale|dei carri|in maschera), fuochi (d artificio|artificiali), spettacolo pirotecnico, fireworks,
       rievocazion(e|i) storic(a|he), corteo storico, palio, notte bianca, luna park, dorffest, pesca di beneficenza, presepe vivente,
-      sfilata di maschere, festa (degli alpini|del rione|della contrada|dei popoli), festa (contadina|della vigna|dell uva|di s)`,
+      sfilata di maschere, festa (degli alpini|del rione|della contrada|dei popoli), festa (contadina|della vigna|dell uva|di s), festa urbana`,
     likely: `carnevale, carnival, sfilata, parata, parade, sbandieratori, in festa, falo, festeggiamenti, rievocazione, corteo, pride, giostre,
-      figuranti, contrade, santo patrono`,
+      figuranti, contrade, santo patrono, festa (della|del|dell|delle|dei|degli), (la|una) (tradizionale|grande) festa, giorni di festa`,
     hint: `pro loco, ferragosto`,
   },
 };

@@ -27,11 +27,13 @@ const ACTIVITIES = {
   other: OTHER,
 };
 
-const GROUPS = { ...ACTIVITIES, audience: AUDIENCE, outdoors: OUTDOORS, indoors: INDOORS, place: EITHER };
+const PLACES = { outdoors: OUTDOORS, indoors: INDOORS, either: EITHER };
 
-/** Every tag by its id, with its `group`, and whether that group is a category. */
+const GROUPS = { ...ACTIVITIES, ...PLACES, audience: AUDIENCE };
+
+/** Every tag by its id, with its `group`, and whether that group is a category or a kind of place. */
 export const TAGS = Object.fromEntries(
   Object.entries(GROUPS).flatMap(([group, tags]) =>
-    Object.entries(tags).map(([id, tag]) => [id, { ...tag, group, isActivity: group in ACTIVITIES }]),
+    Object.entries(tags).map(([id, tag]) => [id, { ...tag, group, isActivity: group in ACTIVITIES, isPlace: group in PLACES }]),
   ),
 );

@@ -24,16 +24,28 @@ export const SCOPES = [
   },
   {
     // A child's ticket does not make an event for children.
-    phrases: `ridott(o|i), gratis, gratuit(o|a) (per|fino|sotto), euro, intero, quota, tariff(a|e), sconto, free for, ricavato, devolut(o|i),
+    phrases: `ridott(o|i), gratis, gratuit(o|a) (fino|sotto), euro, intero, quota, tariff(a|e), sconto, free for, ricavato, devolut(o|i),
       a (favore|sostegno)`,
     before: 2,
     after: 7,
+    endsAtComma: true,
     only: ["audience"],
     factor: 0.15,
   },
-  { phrases: `ridott(o|i), intero, riduzion(e|i)`, after: 30, acrossSentences: true, only: ["audience"], factor: 0.15 },
+  { phrases: `euro`, after: 5, only: ["audience"], factor: 0.1 },
+  { phrases: `ingresso (gratuito|libero|omaggio)`, after: 1, endsAtComma: true, only: ["audience"], factor: 0.1 },
+  { phrases: `ridott(o|i), intero, riduzion(e|i)`, after: 30, acrossSentences: true, only: ["audience"], factor: 0.05 },
   { phrases: `(solo|soli) adulti, per (soli |)(insegnanti|docenti|educatori)`, before: 6, after: 6, only: ["audience"], factor: 0.15 },
   { phrases: `anche, in presenza e, prenotazion(e|i), iscrizion(e|i), biglietti, also`, after: 3, only: ["audience"], factor: 0.4 },
+  {
+    // What comes before or after is not the event.
+    phrases: `a seguire, al termine, prima (dello|del|della) (spettacolo|concerto|proiezione), inoltre, (eventi|attivita|iniziative) collaterali,
+      followed by`,
+    after: 5,
+    spares: ["audience", "outdoors"],
+    factor: 0.5,
+  },
+  { phrases: `per le (scuole|scolaresche), su richiesta`, before: 2, endsAtComma: true, spares: ["audience"], factor: 0.4 },
   {
     // Who runs an event says little about it: "a cura del Coro Alpino" may be a dinner.
     phrases: `a cura (di|del|della|dell), in collaborazione con, (organizzat|promoss)(o|a|i|e) (da|dal|dalla|dall),
@@ -42,7 +54,7 @@ export const SCOPES = [
     endsAtComma: true,
     factor: 0.35,
   },
-  { phrases: `via, viale, piazza, piazzale, largo, vicolo, corso`, after: 2, endsAtComma: true, spares: ["outdoors"], factor: 0.1 },
+  { phrases: `via, viale, piazza, piazzale, largo, vicolo, corso`, after: 2, endsAtComma: true, spares: ["outdoors", "audience"], factor: 0.1 },
   {
     // A drama class is no play.
     phrases: `(laboratorio|laboratori|corso|corsi|lezione|lezioni|workshop|scuola|scuole|stage|masterclass) di`,
@@ -54,11 +66,11 @@ export const SCOPES = [
   {
     // Nor is a book about jazz a concert.
     phrases: `storia (del|della|dell|dei|delle|degli),
-      (libro|conferenza|incontro|convegno|documentario|film|mostra|racconto) (su|sul|sulla|sull|sui|sulle), sul tema, tratto (da|dal|dall|dalla),
-      ispirat(o|a) (a|al|alla|all), in occasione (della|del|dell), nell ambito (della|del|dell|di), (collegat|legat)(o|a) (alla|al), history of,
-      about, based on`,
+      (libro|conferenza|incontro|convegno|documentario|film|mostra|racconto) (su|sul|sulla|sull|sui|sulle), sul tema,
+      (nel|sul|al) mondo (del|della|dei), parl(a|era|eremo) (di|del|della), tratto (da|dal|dall|dalla), ispirat(o|a) (a|al|alla|all),
+      in occasione (della|del|dell), nell ambito (della|del|dell|di), (collegat|legat)(o|a) (alla|al), history of, about, based on`,
     after: 2,
-    spares: ["talk"],
+    spares: ["talk", "audience"],
     endsAtComma: true,
     factor: 0.3,
   },

@@ -33,7 +33,7 @@ export const THEATRE = {
       max paiella, giorgia fumo, beatrice arnera, pierluca mariti, francesco cicchella, natalino balasso, andrea perroni, maccio capatonda,
       saverio raimondo`,
     likely: `comic(o|a|i), comicita, risate, da ridere, umorismo, satira, sketch, gag, imitazioni, battute, barzellette`,
-    hint: `esilarant(e|i), ridere, umoristic(o|a), irriverente, varieta`,
+    hint: `ridere, umoristic(o|a), varieta`,
   },
   musical: { sure: `musical, commedia musicale, operett(a|e), teatro canzone`, hint: `broadway` },
   opera: {
@@ -78,9 +78,11 @@ export const EXHIBITION = {
   exhibition: {
     sure: `mostr(a|e), exhibition(s|), ausstellung, esposizion(e|i), (percorso|progetto|evento) espositivo, installazion(e|i),
       videoinstallazion(e|i), (la|una) personale, personale di, (solo|group) show, (e|sara|restera|rimarra) visitabile, sonderausstellung,
-      collezion(e|i) permanent(e|i), rassegna (espositiva|fotografica|d arte)`,
-    likely: `espost(e|i), espon(e|gono), espositiv(o|a|i|e), retrospettiva, antologica, installation, opere di, visitabile, on display, presep(e|i),
-      biennale, apert(a|o) dal (martedi|lunedi|mercoledi), nelle sale, exhibit(s|), arte pubblica, opera site specific`,
+      collezion(e|i) permanent(e|i), rassegna (espositiva|fotografica|d arte),
+      (rassegna|collettiva|personale|estemporanea) di (pittura|scultura|fotografia), (in|la) mostra, antologica, (una|la) retrospettiva`,
+    likely: `espost(e|i), espon(e|gono), espositiv(o|a|i|e), installation, opere di, visitabile, on display, presep(e|i), biennale,
+      apert(a|o) dal (martedi|lunedi|mercoledi), nelle sale, exhibit(s|), arte pubblica, opera site specific, videoarte, video arte,
+      orari(o|) di visita, presepi artistici, retrospettiva`,
     hint: `opere, dipinti, scultur(a|e), fotografi(a|e|che), disegni, acquerelli, incisioni, quadri, paintings, photograph(s|y), allestimento,
       collezion(e|i), pittura, pittor(e|i), arte contemporanea, orari di apertura, collettiva, tele, reperti, capolavori, scatti, artworks, bronzi,
       ritratti, stampe, illustrazioni, cimeli, arazzi, fotograf(o|a), scultor(e|i), pittrice`,
