@@ -1,23 +1,23 @@
-import { Children, useEffect, useRef } from "react";
+import { Children, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useReducedMotion } from "./useReducedMotion";
 
 /** A row that scrolls sideways, and brings the child at index `chosen` to its middle. With -1 it goes back to its start. */
 export function ChoiceScroller({ chosen, label, className, children }) {
   const scroller = useRef(null);
-  const width = useRef(0);
+  const [width, setWidth] = useState(0);
   const cells = useRef([]);
   const animated = !useReducedMotion();
 
   useEffect(() => {
     // On the next frame, so that the new choice is painted first.
     const frame = requestAnimationFrame(() => {
-      if (chosen < 0) return scroller.current?.scrollTo({ x: 0, animated });
-      const centre = (x, _y, cellWidth) => scroller.current?.scrollTo({ x: Math.max(0, x + (cellWidth - width.current) / 2), animated });
+      if (chosen <= 0 || width === 0) return scroller.current?.scrollTo({ x: 0, animated });
+      const centre = (x, _y, cellWidth) => scroller.current?.scrollTo({ x: Math.max(0, x + (cellWidth - width) / 2), animated });
       cells.current[chosen]?.measure(centre);
     });
     return () => cancelAnimationFrame(frame);
-  }, [chosen, animated]);
+  }, [chosen, width, animated]);
 
   return (
     <ScrollView
@@ -25,7 +25,7 @@ export function ChoiceScroller({ chosen, label, className, children }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <View role="group" aria-label={label} className={`flex-row ${className}`}>
         {Children.map(children, (child, index) => (

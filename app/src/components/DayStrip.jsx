@@ -16,26 +16,25 @@ const SUNDAY = 0;
 
 function DayButton({ day, index, selected }) {
   const { t } = useTranslation();
-  const name = NAMED_DAYS[index] && t(NAMED_DAYS[index]);
+  const name = NAMED_DAYS[index] ? t(NAMED_DAYS[index]) : capitalised(dayText(day, "weekday"));
   const weekend = [SATURDAY, SUNDAY].includes(weekdayOf(day));
-  const ring = weekend ? "border-2 border-weekend" : "border border-band-line";
+  const tone = weekend ? "weekend" : "onBand";
+  const [ring, fill] = weekend ? ["border-2 border-weekend", "bg-weekend"] : ["border border-band-line", "bg-on-band"];
   return (
     <Touchable
-      label={name ? `${name}, ${dayText(day, "long")}` : capitalised(dayText(day, "long"))}
+      label={`${name} ${dayText(day, "spelled")}`}
       {...toggleState(selected)}
       onPress={() => pickDay(day)}
-      className="min-w-12 items-center gap-1"
+      className="min-w-12 flex-col-reverse items-center gap-1"
     >
-      <View
-        className={`min-h-10 min-w-10 items-center justify-center rounded-full px-1.5 ${selected ? (weekend ? "bg-weekend" : "bg-on-band") : ring}`}
-      >
-        <Text variant="label" weight={selected ? "bold" : "semibold"} tone={selected ? "heading" : weekend ? "weekend" : "onBand"}>
-          {Number(day.slice(8))}
+      <View className={`rounded-full py-0.5 ${index === 0 ? "bg-band-deep px-2" : "px-0.5"}`}>
+        <Text variant="caption" weight={selected || weekend ? "bold" : "regular"} tone={tone}>
+          {name}
         </Text>
       </View>
-      <View className={`rounded-full py-0.5 ${index === 0 ? "bg-band-deep px-2" : "px-0.5"}`}>
-        <Text variant="caption" weight={selected || weekend ? "bold" : "regular"} tone={weekend ? "weekend" : "onBand"}>
-          {name ?? capitalised(dayText(day, "weekday"))}
+      <View className={`min-h-10 min-w-10 items-center justify-center rounded-full px-1.5 ${selected ? fill : ring}`}>
+        <Text variant="label" weight={selected ? "bold" : "semibold"} tone={selected ? "heading" : tone}>
+          {Number(day.slice(8))}
         </Text>
       </View>
     </Touchable>

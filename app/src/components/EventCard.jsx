@@ -10,7 +10,7 @@ import { Badge } from "./Badge";
 import { statusBadges } from "./eventBadges";
 import { IconButton } from "./IconButton";
 import { moodLook } from "./moodLooks";
-import { Text } from "./Text";
+import { FIXED_CAPTION, Text } from "./Text";
 import { toggleState } from "./toggleState";
 import { Touchable } from "./Touchable";
 
@@ -29,40 +29,46 @@ export function EventCard({ event, now, day, mood, note, saved = false, onPress,
   const [when, place] = [whenText(event, { day, now }), placeText(event)];
   const moodBadge = moodId && { label: localised(moodById(moodId)), tint };
   const badges = [...(moodBadge && !compact ? [moodBadge] : []), ...statusBadges(event, { day, now })];
-  const spoken = [event.title, when, place, compact && moodBadge?.label, ...badges.map(({ label }) => label), note];
+  const category = localised(categoryById(event.category));
+  const spoken = [event.title, when, place, note, ...badges.map(({ label }) => label), compact ? moodBadge?.label : category];
+  const timeless = when === t("event.noTime");
 
+  // The rail is drawn first and read last.
   return (
     <View testID="event-card">
       <Touchable
         label={spoken.filter(Boolean).join(", ")}
         onPress={onPress}
-        className={`flex-row overflow-hidden rounded-card bg-card ${compact ? "border border-outline" : "min-h-28 border-2 border-outline"}`}
+        className={`flex-row-reverse overflow-hidden rounded-card border-outline bg-card ${compact ? "border" : "min-h-28 border-2"}`}
       >
-        <View className={`items-center justify-center gap-1 ${compact ? "w-12" : "w-20 px-1"}`} style={{ backgroundColor: tint }}>
-          <Icon size={compact ? 20 : 28} color={colors.heading} />
-          {!compact && (
-            <Text variant="caption" weight="semibold" tone="heading" numberOfLines={1} className="max-w-full">
-              {localised(categoryById(event.category))}
-            </Text>
-          )}
-        </View>
-        <View className={`flex-1 justify-center px-3 ${compact ? "py-2" : "gap-0.5 py-2.5"}`}>
+        <View className={`flex-1 px-3 ${compact ? "py-2" : "py-2.5"}`}>
           <Text testID="event-title" variant="label" numberOfLines={compact ? 2 : 3} className={onToggleSave ? "mr-8" : ""}>
             {event.title}
           </Text>
-          <Text variant="small" numberOfLines={2}>
-            <Text variant="small" weight="semibold" tone="title">
-              {when}
-            </Text>
-            {place && ` · ${place}`}
+          <Text variant="small" weight={timeless ? "regular" : "semibold"} tone={timeless ? "body" : "title"} numberOfLines={2}>
+            {when}
+            {compact && place && <Text variant="small">{` · ${place}`}</Text>}
           </Text>
+          {!compact && place && (
+            <Text variant="small" numberOfLines={1}>
+              {place}
+            </Text>
+          )}
           {Boolean(note) && <Text variant="small">{note}</Text>}
           {badges.length > 0 && (
-            <View className="mt-1 flex-row flex-wrap gap-1">
+            <View className="mt-1.5 flex-row flex-wrap gap-1">
               {badges.map((badge, index) => (
                 <Badge key={index} {...badge} />
               ))}
             </View>
+          )}
+        </View>
+        <View className={`items-center justify-center gap-1 ${compact ? "w-12" : "w-20 px-1"}`} style={{ backgroundColor: tint }}>
+          <Icon size={compact ? 20 : 28} color={colors.heading} />
+          {!compact && (
+            <Text variant="caption" weight="semibold" tone="heading" {...FIXED_CAPTION}>
+              {category}
+            </Text>
           )}
         </View>
       </Touchable>

@@ -75,7 +75,7 @@ export function ChoiceRow({ selected, note, ...props }) {
   const right = (
     <View className="flex-row items-center gap-2">
       {note}
-      <View className="w-5">{selected && <Check size={20} color={colors.heading} />}</View>
+      {selected && <Check size={20} color={colors.heading} />}
     </View>
   );
   return <Row role="radio" aria-checked={selected} right={right} {...props} />;

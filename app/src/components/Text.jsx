@@ -1,4 +1,5 @@
 import { Text as PlainText } from "react-native";
+import { typeScale } from "@/theme/tokens";
 
 const VARIANTS = {
   title: { size: "text-2xl", weight: "bold", tone: "heading" },
@@ -22,6 +23,9 @@ const TONES = {
   onWarning: "text-on-warning",
   red: "text-red",
 };
+
+/** Props for a caption under an icon in a box of fixed width. Like those of the system's tab bars, it keeps its size when text grows. */
+export const FIXED_CAPTION = { allowFontScaling: false, style: { fontSize: typeScale.xs[0], lineHeight: typeScale.xs[1] } };
 
 /** `heading` is a level, from 1. Size, weight and colour come from the props, and `className` is for layout. */
 export function Text({ variant = "body", weight, tone, heading, className = "", ...props }) {

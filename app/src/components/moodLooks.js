@@ -4,7 +4,7 @@ import Lamp from "lucide-react-native/icons/lamp";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Piano from "lucide-react-native/icons/piano";
 import Scissors from "lucide-react-native/icons/scissors";
-import Theater from "lucide-react-native/icons/theater";
+import Spotlight from "lucide-react-native/icons/spotlight";
 import ToyBrick from "lucide-react-native/icons/toy-brick";
 import Trees from "lucide-react-native/icons/trees";
 import Wine from "lucide-react-native/icons/wine";
@@ -16,7 +16,7 @@ const ICONS = {
   "slow-walk": Footprints,
   "easy-to-talk": Wine,
   "open-air": Trees,
-  "lights-down": Theater,
+  "lights-down": Spotlight,
   "close-listening": Piano,
   "quiet-corner": Lamp,
   "food-for-thought": Lightbulb,

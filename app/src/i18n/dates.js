@@ -6,6 +6,7 @@ const LOCALES = { it: "it-IT", en: "en-GB" };
 const STYLES = {
   weekday: { weekday: "short" },
   date: { day: "numeric", month: "short" },
+  spelled: { day: "numeric", month: "long" },
   dated: { day: "numeric", month: "short", year: "numeric" },
   short: { weekday: "short", day: "numeric", month: "short" },
   long: { weekday: "long", day: "numeric", month: "long" },

@@ -25,6 +25,9 @@ export const givenEnd = (event) => (event.ends_at && Date.parse(event.ends_at) >
 /** Whether it goes on for days, as against one day or one late night. */
 export const spansDays = (event, schedule) => givenEnd(event) !== null && schedule.lastDay > schedule.firstDay && !schedule.lateNight;
 
+/** A run whose source gives no last day. */
+const isOpenEnded = (event, schedule) => schedule.longRun && givenEnd(event) === null;
+
 /** "21:00", "21:00–23:00" or "Time not given". */
 export function hoursText(event) {
   if (!event.time_known) return i18n.t("event.noTime");
@@ -36,6 +39,7 @@ export function hoursText(event) {
 export function whenText(event, { day, now }) {
   const schedule = scheduleOf(event);
   const opening = schedule.firstDay === day ? null : nearDayText(schedule.firstDay, now);
+  if (isOpenEnded(event, schedule) && schedule.firstDay < (day ?? italianDay(now))) return i18n.t("event.ongoing");
   if (!spansDays(event, schedule)) return [opening, hoursText(event)].filter(Boolean).join(" · ");
 
   const until = i18n.t("event.until", { date: dateText(schedule.lastDay, now) });
@@ -49,6 +53,7 @@ export const placeText = (event) => event.venue_name ?? event.address;
 export function scheduleTexts(event, now) {
   const schedule = scheduleOf(event);
   const { firstDay, lastDay } = schedule;
+  if (isOpenEnded(event, schedule)) return [i18n.t("event.since", { date: dateText(firstDay, now) }), hoursText(event)];
   if (!spansDays(event, schedule)) return [capitalised(dayText(firstDay, "long")), hoursText(event)];
   const days = capitalised(i18n.t("event.fromTo", { from: dateText(firstDay, now), to: dateText(lastDay, now) }));
   if (!event.time_known) return [days, hoursText(event)];
@@ -61,6 +66,7 @@ function timeFact(event, now) {
   const schedule = scheduleOf(event);
   const today = italianDay(now);
   if (spansDays(event, schedule) && schedule.firstDay < today) return i18n.t("event.reason.open", { date: dateText(schedule.lastDay, now) });
+  if (isOpenEnded(event, schedule) && schedule.firstDay < today) return i18n.t("event.reason.ongoing");
   if (isRunning(schedule, now)) return i18n.t("event.reason.running");
   const ahead = daysBetween(today, schedule.firstDay);
   const day = ahead <= 1 ? nearDayText(schedule.firstDay, now).toLowerCase() : dayText(schedule.firstDay, "long");

@@ -6,15 +6,12 @@ import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Text } from "@/components/Text";
+import { FIXED_CAPTION, Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useBadges } from "@/stores/badges";
-import { colors, floating, layout, smooth, typeScale } from "@/theme/tokens";
+import { colors, floating, layout, smooth } from "@/theme/tokens";
 
 const ICONS = { Discover: Compass, Saved: Heart, Plans: CalendarCheck, Friends: Users, Settings };
-
-// Five labels share one row, so like those of the system's own tab bars they keep their size when text is enlarged.
-const [fontSize, lineHeight] = typeScale.xs;
 
 function Tab({ name, active, onPress }) {
   const { t } = useTranslation();
@@ -33,7 +30,7 @@ function Tab({ name, active, onPress }) {
         <Icon size={20} color={colors.onBand} />
         {count > 0 && <View testID={`news-${name}`} className="absolute -right-2 -top-1 h-3 w-3 rounded-full border border-on-band bg-news" />}
       </View>
-      <Text variant="caption" weight={active ? "bold" : "regular"} tone="onBand" allowFontScaling={false} style={{ fontSize, lineHeight }}>
+      <Text variant="caption" weight={active ? "bold" : "regular"} tone="onBand" {...FIXED_CAPTION}>
         {tab}
       </Text>
     </Touchable>

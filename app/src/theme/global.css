@@ -7,3 +7,8 @@ html,
 body {
   overscroll-behavior: none;
 }
+
+/* As on a phone, an icon keeps its size when the text beside it is long. */
+svg {
+  flex-shrink: 0;
+}

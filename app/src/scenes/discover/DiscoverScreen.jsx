@@ -21,12 +21,15 @@ import { MoodPager } from "./MoodPager";
 import { MoodRow } from "./MoodRow";
 import { useDayEvents } from "./useDayEvents";
 
+const HINT_NEEDS_PX = 380;
 const FOLD_AFTER_PX = 80;
 /** On a small phone or with large text the band takes more of the height than this, and folds away too. */
-const ROOMY_BAND_SHARE = 0.22;
+const ROOMY_BAND_SHARE = 0.18;
 
 const Where = memo(function Where({ navigation }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < HINT_NEEDS_PX;
   return (
     <View className="gap-2.5 pb-2 pt-2.5">
       <View className="flex-row gap-2 px-4">
@@ -38,7 +41,7 @@ const Where = memo(function Where({ navigation }) {
         >
           <Search size={18} color={colors.onBand} />
           <Text variant="small" tone="onBand" numberOfLines={1} className="shrink">
-            {t("discover.searchHint")}
+            {t(narrow ? "discover.search" : "discover.searchHint")}
           </Text>
         </Touchable>
       </View>

@@ -7,7 +7,7 @@ import { Card } from "@/components/Card";
 import { moodLook } from "@/components/moodLooks";
 import { Row, Rows } from "@/components/Rows";
 import { Text } from "@/components/Text";
-import { localised } from "@/i18n";
+import { i18n, localised } from "@/i18n";
 import { capitalised } from "@/i18n/dates";
 import { reasonText } from "@/i18n/eventText";
 import { useChoices, useMood } from "@/stores/discovery";
@@ -33,7 +33,7 @@ const evidenceText = (tags = []) =>
   capitalised(
     tags
       .filter((tag) => TAG_LABELS[tag])
-      .map((tag) => localised(TAG_LABELS[tag]))
+      .map((tag) => TAG_LABELS[tag][i18n.language])
       .join(" · "),
   );
 
