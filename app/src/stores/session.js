@@ -43,11 +43,18 @@ async function begin(token, profile) {
   await keep(token, profile);
 }
 
-async function keepReply(request) {
+let lastTurn = Promise.resolve();
+
+// One call at a time, so that an older Profile cannot arrive last and show a privacy switch the wrong way.
+function keepReply(request) {
   const { token } = useSession.getState();
-  const profile = await request();
-  if (token === useSession.getState().token) await keep(token, profile);
-  return profile;
+  const sameSession = () => token === useSession.getState().token;
+  const turn = lastTurn.then(async () => {
+    const profile = sameSession() && (await request());
+    if (sameSession()) await keep(token, profile);
+  });
+  lastTurn = turn.catch(() => {});
+  return turn;
 }
 
 /** Opens the stored session with no call to the server, so that the app starts offline. */
