@@ -4,7 +4,7 @@ import { addressOf } from "../../middlewares/rate-limits.js";
 const QUARTER_MS = 15 * MINUTE_MS;
 
 // Tries, and the window that they are counted in. `caller` is a network address, `subject` an e-mail address or a user, and `pair` the two
-// together. No subject's limit is within one caller's reach, and none stands between anyone and a mailed link.
+// together. One caller cannot reach a subject's limit, and a mailed link is held to none, so no stranger can lock an owner out.
 export const TRY_LIMITS = {
   signUp: { caller: [50, QUARTER_MS], pair: [10, QUARTER_MS] },
   signIn: { caller: [100, QUARTER_MS], pair: [10, QUARTER_MS], subject: [40, QUARTER_MS] },
