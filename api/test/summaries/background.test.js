@@ -1,8 +1,8 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { startModelSummaries } from "../../src/pipeline/summarise/background.js";
 import { startApi } from "../support/api.js";
 import { answer, refusal, standInSummaries, startModelServer } from "../support/model-server.js";
 import { CLOCK, listing, TODAY } from "../support/settings.js";
+import { until } from "./until.js";
 
 const PACE = { tickMs: 10, sweepMs: 3_600_000, firstPauseMs: 1 };
 
@@ -29,11 +29,6 @@ afterEach(async () => {
 
 async function startJob(pace) {
   jobs.push(await startModelSummaries({ ...api, config: { summaryUrl: server.url } }, { ...PACE, ...pace }));
-}
-
-async function until(check) {
-  for (let tries = 0; tries < 1500; tries++, await sleep(20)) if (await check()) return;
-  throw new Error(`It never became true that ${check}`);
 }
 
 const shown = async (id, reader = italian) =>

@@ -19,7 +19,7 @@ const BOLOGNA = {
     [outings.languages, music.quartet, stage.standUp, music.quartet],
     // These last until midnight at least. With the exhibitions, they keep every Mood listed at any hour.
     [music.jazzTrio, music.jazzStrings, music.jazzVoice],
-    [music.balkan, music.garage, music.balkan, music.garage, music.vinyl, music.vinyl, music.garage],
+    [music.balkan, music.garage, music.vinyl, music.garage, music.vinyl, music.balkan, music.garage],
     [outings.porticoes, outings.lanterns],
     [outings.boardGames, outings.tasting, outings.tasting, outings.boardGames, outings.tasting],
     [stage.noir, stage.lastTrain, stage.shorts, stage.lastTrain],

@@ -104,18 +104,18 @@ export const garage = {
 
 export const balkan = {
   key: "balkan",
-  title: "Festa balcanica con la fanfara",
+  title: "Festa balcanica: si balla fino a tardi",
   category: "nightlife",
-  place: "market",
+  place: "palace",
   from: "22:00",
   to: "01:00",
   description:
-    "Dodici ottoni e due tamburi trasformano il mercato in una pista da ballo. La fanfara suona in mezzo alla gente, senza palco, e accelera a ogni pezzo. Quando i musicisti riprendono fiato la festa continua con un DJ set di ska e cumbia.",
+    "Dodici trombe e due tamburi trasformano il salone in una pista da ballo. La band suona in mezzo alla gente, senza palco, e accelera a ogni pezzo. Quando i musicisti riprendono fiato la festa continua con un DJ set di ska e cumbia.",
   description_en:
-    "Twelve horns and two drums turn the market into a dance floor. The brass band plays in the middle of the crowd, with no stage, and speeds up with every tune. While the players catch their breath, the party carries on with a DJ set of ska and cumbia.",
+    "Twelve horns and two drums turn the hall into a dance floor. The brass band plays in the middle of the crowd, with no stage, and speeds up with every tune. While the players catch their breath, the party carries on with a DJ set of ska and cumbia.",
   summary: {
-    it: "Una fanfara balcanica suona tra la gente e fa ballare il mercato; nelle pause, ska e cumbia.",
-    en: "A Balkan brass band plays among the crowd and sets the market dancing, with ska and cumbia in the breaks.",
+    it: "Una band balcanica suona tra la gente e fa ballare tutta la sala; nelle pause, ska e cumbia.",
+    en: "A Balkan brass band plays among the crowd and sets the whole room dancing, with ska and cumbia in the breaks.",
   },
 };
 

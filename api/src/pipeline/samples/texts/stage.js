@@ -19,18 +19,18 @@ export const noir = {
 
 export const lastTrain = {
   key: "last-train",
-  title: "L'ultimo treno, commedia in un atto",
+  title: "L'ultimo treno, atto unico",
   category: "theatre",
   place: "theatre",
   from: "22:30",
   to: "00:00",
   description:
-    "Due sconosciuti perdono l'ultimo treno e passano la notte nella sala d'attesa di una stazione di provincia. Uno spettacolo di teatro per due attori, una panchina e un altoparlante che sembra sapere troppe cose. La commedia va in scena in italiano, senza intervallo.",
+    "Due sconosciuti perdono l'ultimo treno e passano la notte nella sala d'attesa di una stazione di provincia. Uno spettacolo di teatro per due attori, una panchina e un altoparlante che sembra sapere troppe cose. Va in scena in italiano, senza intervallo.",
   description_en:
-    "Two strangers miss the last train and spend the night in the waiting room of a country station. It is a play for two actors, a bench and a loudspeaker that seems to know too much. The comedy is performed in Italian, with no interval.",
+    "Two strangers miss the last train and spend the night in the waiting room of a country station. It is a play for two actors, a bench and a loudspeaker that seems to know too much. It is performed in Italian, with no interval.",
   summary: {
-    it: "Commedia per due attori bloccati di notte in una stazione di provincia. In italiano, senza intervallo.",
-    en: "A comedy for two actors stranded overnight in a country station. In Italian, with no interval.",
+    it: "Atto unico per due attori bloccati di notte in una stazione di provincia. In italiano, senza intervallo.",
+    en: "A one-act play for two actors stranded overnight in a country station. In Italian, with no interval.",
   },
 };
 
