@@ -59,6 +59,20 @@ test("a swipe unsaves without turning the tab, Undo brings it back, and the hear
   await expectOnServer(member, 2);
 });
 
+test("a short drag with the mouse neither unsaves nor opens, and a click afterwards opens", async () => {
+  const { page } = await openWithSaves();
+  const { x, y } = await card(page, "Serata domani").boundingBox();
+  await page.mouse.move(x + 250, y + 80);
+  await page.mouse.down();
+  await page.mouse.move(x + 220, y + 80, { steps: 30 });
+  await page.mouse.up();
+  await card(page, "Serata stasera").click();
+  await eventually(() => expect(page.url()).toBe(`${product.origin}/event/${eventIds[0]}`));
+  await page.goBack();
+  await card(page, "Serata domani").click();
+  await eventually(() => expect(page.url()).toBe(`${product.origin}/event/${eventIds[1]}`));
+});
+
 test("with the server away the list comes from the device, and an unsave waits for the connection", async () => {
   const { member, page } = await openWithSaves();
   await page.route("**/v1/**", (route) => route.abort());

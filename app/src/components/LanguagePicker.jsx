@@ -11,13 +11,7 @@ export function LanguagePicker({ onPick }) {
   return (
     <View role="group" aria-label={t("settings.language")} className="flex-row flex-wrap gap-2">
       {LANGUAGES.map((language) => (
-        <Chip
-          key={language}
-          label={NAMES[language]}
-          selected={language === i18n.language}
-          onPress={() => onPick(language)}
-          className="grow justify-center"
-        />
+        <Chip key={language} label={NAMES[language]} selected={language === i18n.language} onPress={() => onPick(language)} />
       ))}
     </View>
   );

@@ -1,6 +1,6 @@
 export default {
   it: {
-    pitch: "Scegli un giorno e un'atmosfera. Trova cosa succede in città, e vacci con chi vuoi.",
+    pitch: "Scegli un giorno e un'atmosfera.\nScopri cosa succede in città.",
     signUp: "Registrati",
     signIn: "Accedi",
     tryDemo: "Prova la demo",
@@ -57,7 +57,7 @@ export default {
     },
   },
   en: {
-    pitch: "Pick a day and an atmosphere. Find what's on in town, and go with the people you choose.",
+    pitch: "Pick a day and an atmosphere.\nFind what's on in town.",
     signUp: "Sign up",
     signIn: "Sign in",
     tryDemo: "Try the demo",

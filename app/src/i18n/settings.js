@@ -1,6 +1,5 @@
 export default {
   it: {
-    title: "Impostazioni",
     language: "Lingua",
     discovery: "Eventi",
     defaultCity: "Città predefinita",
@@ -45,7 +44,6 @@ export default {
     },
   },
   en: {
-    title: "Settings",
     language: "Language",
     discovery: "Events",
     defaultCity: "Default city",

@@ -3,15 +3,19 @@ import HeartOff from "lucide-react-native/icons/heart-off";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+// Not ReanimatedSwipeable: the web version leaves Reanimated out of its first load, and Saved must open offline.
+import { Swipeable } from "react-native-gesture-handler";
 import { EventCard } from "@/components/EventCard";
 import { Text } from "@/components/Text";
 import { tapFeedback } from "@/services/haptics";
 import { toast } from "@/stores/notices";
 import { setSaved } from "@/stores/saves";
-import { colors } from "@/theme/tokens";
+import { colors, radii, smooth } from "@/theme/tokens";
 
 const SWIPE_PX = 96;
+
+// A pressed card is translucent, and would show its underside.
+const OPAQUE = { ...smooth, backgroundColor: colors.card, borderRadius: radii.card };
 
 function Underside() {
   const { t } = useTranslation();
@@ -29,7 +33,7 @@ function Underside() {
 export function SavedCard({ event, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // In a browser, a drag with the mouse ends in a click.
+  // In a browser, a drag with the mouse ends in a click, which must not count as a tap.
   const dragging = useRef(false);
   const onTap = (act) => () => dragging.current || act();
 
@@ -41,10 +45,11 @@ export function SavedCard({ event, now }) {
 
   return (
     <Swipeable
+      childrenContainerStyle={OPAQUE}
       rightThreshold={SWIPE_PX}
       renderRightActions={() => <Underside />}
       onSwipeableOpenStartDrag={() => (dragging.current = true)}
-      onSwipeableClose={() => (dragging.current = false)}
+      onSwipeableWillClose={() => setTimeout(() => (dragging.current = false))}
       onSwipeableOpen={unsave}
     >
       <EventCard

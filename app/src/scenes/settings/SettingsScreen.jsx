@@ -25,7 +25,7 @@ export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const [changeLanguage] = useProfileChange("language");
   return (
-    <TabScreen title={t("settings.title")}>
+    <TabScreen title={t("common.tabs.Settings")}>
       <View className="gap-2">
         <Text variant="lead" heading={2}>
           {t("settings.language")}

@@ -47,7 +47,9 @@ export function WelcomeScreen({ navigation }) {
         </View>
         <View className="gap-3 px-4 pt-6" style={{ paddingBottom: bottom + layout.gutter }}>
           {/* Nothing is stored for a visitor. The choice reaches the account at sign-up. */}
-          <LanguagePicker onPick={(language) => i18n.changeLanguage(language)} />
+          <View className="items-center">
+            <LanguagePicker onPick={(language) => i18n.changeLanguage(language)} />
+          </View>
           <Button className="mt-3" label={t("account.signUp")} onPress={() => navigation.navigate("SignUp")} />
           <Button variant="secondary" label={t("account.signIn")} onPress={() => navigation.navigate("SignIn")} />
           <Button variant="quiet" label={t("account.tryDemo")} onPress={() => navigation.navigate("Demo")} />
