@@ -67,6 +67,29 @@ test("the city and the three privacy switches reach the Profile, and one that ca
   expect(await page.getByRole("switch", { name: "Friends see my saves" }).isChecked()).toBe(true);
 });
 
+test("notifications say when they arrive, stay off once switched off, and say when the device blocks them", async () => {
+  const member = await product.member();
+  const open = (permission) =>
+    product.open(member, {
+      path: "/settings",
+      beforeLoad: (page) => page.addInitScript((value) => Object.defineProperty(Notification, "permission", { value }), permission),
+    });
+  const name = "Invites and messages, They arrive only while the app is running";
+
+  const allowed = await open("granted");
+  await allowed.getByRole("switch", { name, checked: true }).click();
+  await allowed.getByRole("switch", { name, checked: false }).waitFor();
+  await allowed.reload();
+  await button(allowed, "Sign out").waitFor();
+  expect(await allowed.getByRole("switch", { name }).isChecked()).toBe(false);
+
+  const blocked = await open("denied");
+  await seen(blocked, "Blocked in this device's settings").waitFor();
+  expect(await blocked.getByRole("switch", { name }).isDisabled()).toBe(true);
+  await button(blocked, "Delete account").evaluate((row) => row.scrollIntoView());
+  await screenshot(blocked, "settings-end");
+});
+
 test("the credits name the events' source and the map's", async () => {
   const { page } = await openSettings();
   await button(page, "Data credits").click();

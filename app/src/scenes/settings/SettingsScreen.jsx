@@ -1,3 +1,4 @@
+import Bell from "lucide-react-native/icons/bell";
 import Database from "lucide-react-native/icons/database";
 import Heart from "lucide-react-native/icons/heart";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
@@ -9,6 +10,7 @@ import { LanguagePicker } from "@/components/LanguagePicker";
 import { Row, Rows, SwitchRow } from "@/components/Rows";
 import { TabScreen } from "@/components/Screen";
 import { Text } from "@/components/Text";
+import { useNotificationSetting } from "@/stores/notifications";
 import { useProfile } from "@/stores/session";
 import { AccountRows } from "./AccountRows";
 import { DefaultCityRow } from "./DefaultCityRow";
@@ -19,6 +21,27 @@ function PrivacySwitch({ field, ...props }) {
   const value = Boolean(useProfile()?.[field]);
   const [change, busy] = useProfileChange(field);
   return <SwitchRow label={t(`settings.${field}`)} value={value} disabled={busy} onValueChange={change} {...props} />;
+}
+
+function NotificationRows() {
+  const { t } = useTranslation();
+  const { enabled, permission, setEnabled } = useNotificationSetting();
+  const denied = permission === "denied";
+  return (
+    <View className="gap-2">
+      <Rows title={t("settings.notifications")}>
+        <SwitchRow
+          icon={Bell}
+          label={t("settings.notify")}
+          description={t("settings.notifyNote")}
+          value={enabled}
+          disabled={denied}
+          onValueChange={setEnabled}
+        />
+      </Rows>
+      {denied && <Text variant="small">{t("settings.notifyDenied")}</Text>}
+    </View>
+  );
 }
 
 export function SettingsScreen({ navigation }) {
@@ -47,6 +70,7 @@ export function SettingsScreen({ navigation }) {
         <PrivacySwitch field="share_saves" icon={Heart} />
         <PrivacySwitch field="share_tastes" icon={ThumbsUp} />
       </Rows>
+      <NotificationRows />
       <AccountRows />
     </TabScreen>
   );
