@@ -11,8 +11,10 @@ export const CLOCK = "2027-05-14T17:00:00+02:00";
 export const TODAY = CLOCK.slice(0, 10);
 export { PASSWORD };
 
-export async function startProduct({ clock = CLOCK, env, args } = {}) {
+/** `listings` are rows of the `table` format, which are in Bologna from the start. */
+export async function startProduct({ clock = CLOCK, env, args, listings } = {}) {
   const installed = await newProduct({ CLOCK: clock, ...env }, { embedded: true });
+  if (listings) await installed.import(listings);
   const server = await installed.serve(args);
   const [origin, dataDir] = [server.url, installed.env.DATA_DIR];
   const browser = await launchChromium();

@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { memo, useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import { LinkedEventCard } from "@/components/LinkedEventCard";
 import { RefreshControl } from "@/components/RefreshControl";
 import { useTabBarClearance } from "@/components/Screen";
@@ -13,7 +12,7 @@ import { NoEvents } from "./NoEvents";
 import { isLongRun } from "./useDayEvents";
 
 const NO_EVENTS = { id: "none" };
-const KEEP_TOP = { disabled: true };
+const USUAL_PX = { controls: 290, card: 140, compactCard: 75 };
 
 // The strip follows the evening's own events, and is not buried under the long runs that close the list.
 function rowsOf({ events, after_midnight }) {
@@ -24,13 +23,22 @@ function rowsOf({ events, after_midnight }) {
 }
 
 const keyOf = ({ id }) => id;
-const kindOf = (row) => (row.rank ? "event" : row.id);
+
+// A Mood switch draws only the cards that can be seen, in one pass. The rest follow once those are painted.
+function firstScreenful(rows, windowHeight) {
+  let count = 0;
+  for (let filled = USUAL_PX.controls; filled < windowHeight && count < rows.length; count++) {
+    filled += rows[count].rank && isLongRun(rows[count]) ? USUAL_PX.compactCard : USUAL_PX.card;
+  }
+  return Math.max(1, count);
+}
 
 const Card = memo(function Card({ onOpen, ...props }) {
   return <LinkedEventCard {...props} onPress={() => onOpen(props.event.id)} />;
 });
 
 function Ranked({ view, mood, actions, padding }) {
+  const { height } = useWindowDimensions();
   const list = view.listFor(mood);
   const rows = useMemo(() => rowsOf(list), [list]);
   const renderItem = useCallback(
@@ -42,13 +50,15 @@ function Ranked({ view, mood, actions, padding }) {
     [view, mood, actions],
   );
   return (
-    <FlashList
+    <FlatList
       testID="event-list"
       data={rows}
       keyExtractor={keyOf}
-      getItemType={kindOf}
       renderItem={renderItem}
-      maintainVisibleContentPosition={KEEP_TOP}
+      initialNumToRender={firstScreenful(rows, height)}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      scrollEventThrottle={32}
       contentContainerStyle={padding}
       onScroll={actions.onScroll}
       refreshControl={<RefreshControl refreshing={view.refreshing} onRefresh={view.refresh} />}
