@@ -56,8 +56,8 @@ function readRow(row, file, context) {
 }
 
 /**
- * `{events, skipped, notes, lastDay, seenIds}`. `city` is a city's id and `now` an instant. `baseUrl` is the site that a Gancio file came from.
- * `lastDay` is the last day that the file can speak for, or null when it is complete. `seenIds` has the id of every row, kept or not.
+ * `{events, skipped, notes, lastDay, brokenIds}`. `city` is a city's id and `now` an instant. `baseUrl` is the site that a Gancio file came from.
+ * `lastDay` is the last day that the file can speak for, or null when it is complete. `brokenIds` has the ids of the faulty rows.
  * `onProgress({done, total})` counts rows. Throws a UserError when the file as a whole cannot be read.
  */
 export async function readSource({ text, format, city, now, baseUrl, onProgress }) {
@@ -69,7 +69,7 @@ export async function readSource({ text, format, city, now, baseUrl, onProgress 
 
   const events = new Map();
   const skipped = [];
-  const seenIds = new Set();
+  const brokenIds = new Set();
   let faultyRows = 0;
   let turnStarted = 0;
   for (const [index, row] of file.rows.entries()) {
@@ -78,17 +78,17 @@ export async function readSource({ text, format, city, now, baseUrl, onProgress 
       await nextTurn();
       turnStarted = performance.now();
     }
-    if (row.id) seenIds.add(storableId(row.id));
     const { drafts, skips } = readRow(row, file, context);
     const countBefore = events.size;
     for (const draft of drafts) {
       const key = `${draft.occurrence} ${draft.source_id}`;
       if (!events.has(key)) events.set(key, draft);
-      seenIds.add(draft.source_id);
     }
     if (events.size > READ_LIMITS.events) throw new UserError(`The file has more than ${READ_LIMITS.events} dates.`);
     if (drafts.length > 0 && events.size === countBefore) skips.push(new Skip("repeated", drafts[0].title));
-    if (drafts.length === 0 && skips.some(({ reason }) => !SOUND_SKIPS.includes(reason))) faultyRows++;
+    const isFaulty = skips.some(({ reason }) => !SOUND_SKIPS.includes(reason));
+    if (isFaulty && row.id) brokenIds.add(storableId(row.id));
+    if (isFaulty && drafts.length === 0) faultyRows++;
     skipped.push(...skips.map(({ reason, detail }) => ({ row: row.row, reason, detail })));
   }
   if (faultyRows === file.rows.length) {
@@ -96,5 +96,5 @@ export async function readSource({ text, format, city, now, baseUrl, onProgress 
     throw new UserError(`No row can be read as the ${format} format. Row ${row}: ${SKIP_REASONS[reason]}${detail && ` (${detail})`}.`);
   }
   onProgress?.({ done: file.rows.length, total: file.rows.length });
-  return { events: [...events.values()], skipped, notes, lastDay: file.lastDay?.() ?? null, seenIds: [...seenIds] };
+  return { events: [...events.values()], skipped, notes, lastDay: file.lastDay?.() ?? null, brokenIds: [...brokenIds] };
 }

@@ -1,12 +1,13 @@
 // CSV as spreadsheets save it: any common separator, any line end, and perhaps a title above the header.
 import { parse } from "csv-parse/sync";
 import { UserError } from "../../errors.js";
-import { checkRowCount, READ_LIMITS } from "../normalise/limits.js";
+import { checkLineCount, checkRowCount, READ_LIMITS } from "../normalise/limits.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const LINES_ABOVE_HEADER = 30;
 const LONGEST_HEADER = 10_000;
-const OPTIONS = { relax_column_count: true, relax_quotes: true, ltrim: true, record_delimiter: "\n" };
+const DATE_CELL = /^\d{1,4}[-/]\d\d?[-/]\d{2,4}(?:[T ][\d:.+Z]{4,20})?(?:\n|$)/;
+const OPTIONS = { skip_empty_lines: true, relax_column_count: true, relax_quotes: true, ltrim: true, record_delimiter: "\n" };
 
 function findHeader(text, columnOf, required) {
   const lines = text.split("\n", LINES_ABOVE_HEADER + 1);
@@ -19,14 +20,16 @@ function findHeader(text, columnOf, required) {
   throw new UserError(`The file is neither JSON nor CSV with a header row that names ${required.join(" and ")}.`);
 }
 
+const breaksIn = (cells) => cells.reduce((count, cell) => count + (cell.includes("\n") ? cell.split("\n").length - 1 : 0), 0);
+
 function recordsOf(text, { above, delimiter }) {
   const start = above.reduce((length, line) => length + line.length + 1, 0);
   const records = [];
-  let line = above.length + 1;
+  let lastLine = above.length;
   const keep = (cells, { lines }) => {
-    if (cells.some((cell) => cell.trim())) records.push({ line, cells });
+    lastLine = above.length + lines;
+    if (cells.some((cell) => cell.trim())) records.push({ line: lastLine - breaksIn(cells), cells });
     checkRowCount(records.length - 1);
-    line = above.length + lines + 1;
     return null;
   };
   try {
@@ -34,15 +37,25 @@ function recordsOf(text, { above, delimiter }) {
   } catch (error) {
     if (error instanceof UserError) throw error;
     const cause = error.code === "CSV_QUOTE_NOT_CLOSED" ? "a quotation mark is never closed, so the file may be cut short" : error.code;
-    throw new UserError(`The CSV cannot be read from line ${line}: ${cause}.`);
+    throw new UserError(`The CSV cannot be read after line ${lastLine}: ${cause}.`);
   }
   return records;
+}
+
+function faultOf(cells, columnCount, delimiter) {
+  if (cells.slice(columnCount).some((cell) => cell.trim()))
+    return `${cells.length} cells under ${columnCount} columns; quote text that holds the separator`;
+  // An open quotation mark runs on to the next one, and takes the rows between them into one cell.
+  const holdsRow = (cell) => cell.includes("\n") && cell.split(delimiter).some((part, index) => index > 0 && DATE_CELL.test(part));
+  return cells.some(holdsRow) && "a quotation mark is not closed on its own row";
 }
 
 /** `[{row, fields, fault}]`, where `row` is the line on which the record starts and `fields` is keyed by the header's own names. */
 export function readCsv(written, columnOf, required) {
   const text = written.replace(/\r\n?/g, "\n");
-  const [header, ...records] = recordsOf(text, findHeader(text, columnOf, required));
+  checkLineCount(text);
+  const layout = findHeader(text, columnOf, required);
+  const [header, ...records] = recordsOf(text, layout);
   const names = header.cells;
   const columns = names.map(columnOf).filter(Boolean);
   const twice = columns.find((column, index) => columns.indexOf(column) !== index);
@@ -57,8 +70,6 @@ export function readCsv(written, columnOf, required) {
     .map(({ line, cells }) => ({
       row: line,
       fields: Object.fromEntries(names.map((name, index) => [name, cells[index]])),
-      fault:
-        cells.slice(names.length).some((cell) => cell.trim()) &&
-        `${cells.length} cells under ${names.length} columns; quote text that holds the separator`,
+      fault: faultOf(cells, names.length, layout.delimiter),
     }));
 }

@@ -27,6 +27,8 @@ const TIME =
 const OFFSET = /^ ?(?:utc|gmt)?(?<sign>[+-])(?<hours>0?\d|1[0-4])(?::?(?<minutes>00|30|45))?$/;
 const NAMED_OFFSETS = new Map(Object.entries({ z: 0, utc: 0, gmt: 0, cet: 60, cest: 120 }));
 
+const DAY_NUMBER = /^\d{5}(?:[.,]\d+)?$/;
+
 const pad = (number) => String(number).padStart(2, "0");
 const tidy = (text) => text.slice(0, LONGEST_DATE).toLowerCase().replace(/\s+/g, " ").trim();
 const monthOf = (word) => Number(word) || Math.max(...MONTH_NAMES.map((names) => names.findIndex((name) => name.startsWith(word)))) + 1;
@@ -86,7 +88,7 @@ export function dateReader(texts) {
     if (!text) return null;
     if (isMonthFirst && ["month", "either"].includes(orderOf(text))) throw new Skip("month_first", `${column} is "${text}"`);
     const moment = parseMoment(text);
-    if (!moment) throw new Skip("bad_date", `${column} is "${text}"`);
+    if (!moment) throw new Skip("bad_date", `${column} is "${text}"${DAY_NUMBER.test(text) ? "; format the spreadsheet's column as dates" : ""}`);
     return moment;
   };
 }

@@ -24,7 +24,8 @@ export function joinGancio(eventsText, feedText) {
 function momentOf(fields, name) {
   const written = textOf(fields[name]);
   if (!written || written === "0") return null;
-  const moment = /^\d{9,10}(?:\.\d+)?$/.test(written) ? momentAt(Math.floor(written) * 1000) : parseMoment(written);
+  const seconds = /^(\d{9,10})(?:\d{3}|\.\d+)?$/.exec(written)?.[1];
+  const moment = seconds ? momentAt(seconds * 1000) : parseMoment(written);
   if (!moment || !isLikelyDay(moment.day)) throw new Skip("bad_date", `${name} is "${written}"`);
   return moment;
 }

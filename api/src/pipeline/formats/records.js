@@ -6,6 +6,9 @@ import { listIn, looksLikeJson, parseJson, rowsOf, textOf } from "./json.js";
 // What spreadsheets and database exports write in an empty cell.
 const NO_VALUE = /^(?:null|none|nan|nat|n\/a|#n\/[ad]|n\.d\.|\\n|-+|–|—)$/i;
 
+// An export that took the ids for numbers writes 77 as 77.0.
+const WHOLE_NUMBER = /^(\d+)[.,]0$/;
+
 const fold = (name) =>
   name
     .normalize("NFD")
@@ -41,7 +44,7 @@ export function readRecords(text, { columns, required }) {
       if (!met.has(name)) met.set(name, columnOf(name));
       if (met.get(name)) fields[met.get(name)] ??= value;
     }
-    Object.assign(record, { fields, id: cellOf(fields.id) });
+    Object.assign(record, { fields, id: cellOf(fields.id).replace(WHOLE_NUMBER, "$1") });
   }
   const found = new Set(met.values());
   const missing = required.filter((column) => !found.has(column));

@@ -17,7 +17,7 @@ const COLUMNS = {
   lat: ["latitude", "latitudine"],
   lon: ["lng", "longitude", "longitudine"],
   starts_at: ["inizio", "data inizio"],
-  ends_at: ["fine", "data fine"],
+  ends_at: ["end", "end date", "fine", "data fine"],
   source_url: ["url", "link"],
   status: ["stato"],
 };

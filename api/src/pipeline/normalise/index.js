@@ -2,7 +2,7 @@
 //
 // A listing is `{id, title, description, description_en, categories, tags, hints, venue_name, address, lat, lon, online, url, status, dates}`.
 // Its text, coordinates included, is as the source wrote it, and any of it may be missing. Each date is `{occurrence, start, end, openEnded}`: see times.js.
-import { DAY_MS } from "#core";
+import { DAY_MS, italianTime } from "#core";
 import { searchTermsOf } from "#core/search";
 
 import { builtInSummaries } from "../summarise/extract.js";
@@ -34,15 +34,19 @@ function statusOf(listing, cancelledInTitle, note) {
 }
 
 /** Tags depend on the season, the hour and the length, so the dates of a series that share those share one tagging. */
-function tagger(shared) {
-  const known = new Map();
-  return (date, { starts_at, listed_until, time_known }) => {
-    const key = `${date.start.day.slice(5, 7)} ${time_known && starts_at % DAY_MS} ${listed_until - starts_at}`;
-    if (!known.has(key)) {
-      const tagged = tagEvent({ ...shared, starts_at, listed_until, time_known });
-      known.set(key, { ...tagged, search_terms: searchTermsOf({ ...shared, category: tagged.category, tags: tagged.tags }) });
+function tagger(about) {
+  const { title, description, description_en, venue_name } = about;
+  const tagged = new Map();
+  const terms = new Map();
+  return (day, { starts_at, listed_until, time_known }) => {
+    const key = `${day.slice(5, 7)} ${time_known && italianTime(starts_at)} ${listed_until - starts_at}`;
+    if (!tagged.has(key)) {
+      const { category, tags, moods, mood_evidence } = tagEvent(Object.assign(about, { starts_at, listed_until, time_known }));
+      const kind = `${category} ${tags}`;
+      if (!terms.has(kind)) terms.set(kind, searchTermsOf({ title, description, description_en, venue_name, category, tags }));
+      tagged.set(key, { category, tags, moods, mood_evidence, search_terms: terms.get(kind) });
     }
-    return known.get(key);
+    return tagged.get(key);
   };
 }
 
@@ -65,22 +69,29 @@ export function draftsOf(listing, { city, now, note }) {
   if (dated.length === 0) return [];
   if (textTime) note("time_from_text");
 
-  const text = { city_id: city.id, title, description, description_en };
-  const { venue, ...place } = placeOf({ ...text, ...given });
-  const labels = {
-    categories: cleanLabels(listing.categories),
-    source_tags: cleanLabels(listing.tags),
-    hints: { ...listing.hints, online: Boolean(listing.online) },
-  };
-  const tagsOn = tagger({ ...text, ...labels, venue_name: place.venue_name, address: given.address, venue });
-  const shared = {
-    source_id: listing.id ? storableId(listing.id) : derivedId([title, momentKey(listing.dates[0].start), given.venue_name, given.address]),
-    ...text,
-    ...place,
-    address: given.address,
-    status: statusOf(listing, cancelled, note),
-    source_url: cleanLink(listing.url, note),
-    summaries: builtInSummaries({ description, description_en }),
-  };
-  return dated.map(({ date, times }) => ({ ...shared, occurrence: date.occurrence ?? "", ...times, ...tagsOn(date, times) }));
+  const { address } = given;
+  const about = { city_id: city.id, title, description, description_en, ...given };
+  const { venue, venue_name, lat, lon } = placeOf(about);
+  const hints = { online: Boolean(listing.online), ...listing.hints };
+  const tagsOn = tagger(
+    Object.assign(about, { venue, venue_name, hints, categories: cleanLabels(listing.categories), source_tags: cleanLabels(listing.tags) }),
+  );
+  const source_id = listing.id ? storableId(listing.id) : derivedId([title, momentKey(listing.dates[0].start), given.venue_name, address]);
+  // The source's own words, so that a newer list of venues is not taken for a change to the event.
+  const given_place = [given.venue_name, given.lat, given.lon];
+  const status = statusOf(listing, cancelled, note);
+  const source_url = cleanLink(listing.url, note);
+  const summaries = builtInSummaries({ description, description_en });
+
+  // Written out in full: a Draft made by spreading takes several times the time and the memory.
+  return dated.map(({ date, times }) => {
+    const { category, tags, moods, mood_evidence, search_terms } = tagsOn(date.start.day, times);
+    const { starts_at, ends_at, listed_until, time_known } = times;
+    const occurrence = date.occurrence ?? "";
+    // prettier-ignore
+    return {
+      source_id, occurrence, city_id: city.id, title, description, description_en, category, tags, venue_name, address, lat, lon,
+      starts_at, ends_at, listed_until, time_known, status, source_url, moods, mood_evidence, summaries, search_terms, given_place,
+    };
+  });
 }

@@ -3,6 +3,7 @@ import { UserError } from "../../errors.js";
 /** What one read may hold. Lengths are in characters. Longer text is cut; past any other limit the file or the row is refused. */
 export const READ_LIMITS = {
   fileBytes: 100 * 1024 * 1024,
+  lines: 3_000_000,
   rows: 250_000,
   events: 500_000,
   jsonNesting: 32,
@@ -23,4 +24,11 @@ export const READ_LIMITS = {
 
 export function checkRowCount(count) {
   if (count > READ_LIMITS.rows) throw new UserError(`The file has more than ${READ_LIMITS.rows} rows.`);
+}
+
+export function checkLineCount(text) {
+  const breaks = /\r\n?|\n/g;
+  for (let count = 1; breaks.test(text); count++) {
+    if (count > READ_LIMITS.lines) throw new UserError(`The file has more than ${READ_LIMITS.lines} lines.`);
+  }
 }

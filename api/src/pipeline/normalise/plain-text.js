@@ -1,4 +1,5 @@
 // A feed's text, which may be HTML or hold pieces of it, as plain text.
+import { stripVTControlCharacters } from "node:util";
 import { compile } from "html-to-text";
 
 const BLOCK_TAGS = "p|br|div|li|ul|ol|h[1-6]|hr|table|tr|td|th|blockquote|pre|section|article|header|footer|figure|figcaption|dl|dt|dd";
@@ -51,7 +52,7 @@ export const tidySpaces = (text) =>
 
 export const plainText = (text) =>
   tidySpaces(
-    withoutMarkup(text.replaceAll("\0", ""))
+    withoutMarkup(stripVTControlCharacters(text).replaceAll("\0", ""))
       .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n")
       .replace(INVISIBLE, "")
       .replace(STYLED_LETTERS, (letters) => letters.normalize("NFKC"))

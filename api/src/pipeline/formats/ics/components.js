@@ -4,10 +4,9 @@
 // file for one bad event, and use each UID as the key of a plain object.
 import ical from "node-ical";
 import { UserError } from "../../../errors.js";
-import { checkRowCount } from "../../normalise/limits.js";
+import { checkLineCount, checkRowCount } from "../../normalise/limits.js";
 
 const DEEPEST_NESTING = 8;
-const MOST_LINES = 5_000_000;
 const LONGEST_LINE = 1_000_000;
 
 class Component {
@@ -40,15 +39,15 @@ class Component {
 export const unescaped = (value) => value.replace(/\\([\\,;:"nN])/g, (_escape, sign) => (sign.toLowerCase() === "n" ? "\n" : sign));
 
 function linesOf(text) {
+  checkLineCount(text);
   // The library's pattern for a line does not match across these two separators.
   const lines = text
     .replace(/[\u2028\u2029]/g, "\\n")
     .trim()
-    .split(/\r*\n|\r/, MOST_LINES + 1);
-  if (lines.length > MOST_LINES) throw new UserError(`The calendar has more than ${MOST_LINES} lines.`);
+    .split(/[\r\n]+/);
   // An inline attachment can be a line of many megabytes, and nothing that is read here needs one.
   let unfolded = 0;
-  return lines.filter((line) => line && (unfolded = line.length + (/^[ \t]/.test(line) ? unfolded : 0)) <= LONGEST_LINE);
+  return lines.filter((line) => (unfolded = line.length + (/^[ \t]/.test(line) ? unfolded : 0)) <= LONGEST_LINE);
 }
 
 /** The VCALENDAR components of the text. */

@@ -21,9 +21,9 @@ function placeIn(location) {
 function listingOf(event, master = event) {
   const from = (name) => (event.raw(name) ? event : master);
   const text = (name) => from(name).text(name);
-  const [lat, lon] = (event.raw("LOCATION") && event.raw("LOCATION") !== master.raw("LOCATION") ? event.text("GEO") : text("GEO")).split(
-    /;|,(?=.*\.)/,
-  );
+  // A date that was moved to another place does not keep its series' position.
+  const geo = text("LOCATION") === master.text("LOCATION") ? text("GEO") : event.text("GEO");
+  const [lat, lon] = geo.split(geo.includes(";") ? ";" : ",", 2);
   return {
     title: text("SUMMARY"),
     description: text("DESCRIPTION") || text("X-ALT-DESC"),

@@ -7,6 +7,9 @@ import { isLikelyDay } from "../dates.js";
 import { untilTest } from "./rules.js";
 import { instantOf, lengthBetween, momentOf, parseDuration, stampsOf, UTC, wallDay } from "./stamps.js";
 
+// The standard allows one, and its forerunner several.
+const MOST_RULES = 4;
+
 const sequenceOf = (event) => Number(event.raw("SEQUENCE")) || 0;
 
 function stampsIn(event, name, zoneNamed) {
@@ -56,6 +59,7 @@ function editsOf(events, seriesStart, zoneNamed) {
 /** The starts that the VEVENT itself gives, from `reach` before the clock to the horizon. Its first, and each RDATE, is kept however far ahead. */
 function startsOf(master, { start }, reach, { now, horizon, expand, zoneNamed }) {
   const rules = master.all("RRULE").map(({ value }) => value.trim());
+  if (rules.length > MOST_RULES) throw new Skip("bad_rule", `${rules.length} rules`);
   const ruled = rules
     .filter(Boolean)
     .flatMap((rule) => expand(rule, start, now - reach - 2 * DAY_MS, horizon + DAY_MS))
