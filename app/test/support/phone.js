@@ -8,3 +8,13 @@ jest.mock("react-native-safe-area-context", () => require("react-native-safe-are
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), createURL: (path) => `moodevents:/${path}` }));
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+jest.mock("expo-notifications", () => ({
+  setNotificationHandler: () => {},
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(async () => {}),
+  dismissAllNotificationsAsync: async () => {},
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => {} })),
+}));
+// No test reaches a real socket. One that wants chat gives `io` an emitter of its own.
+jest.mock("socket.io-client", () => ({ io: jest.fn(() => require("./emitter").createEmitter({}, { reachable: false }).open()) }));
