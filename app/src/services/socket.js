@@ -11,7 +11,7 @@ async function openSocket(token) {
 }
 
 /** The one connection to the server, which outlives each socket. `open(token)` gives a Socket.IO client, or a stand-in for one. */
-export function createLink(open = openSocket) {
+export function createLink(open) {
   const status = createStore(() => ({ connected: false }));
   const listeners = new Set();
   const tell = (name, payload) => listeners.forEach((each) => each.name === name && each.listener(payload));
@@ -75,4 +75,9 @@ export function createLink(open = openSocket) {
   };
 }
 
-export const link = createLink();
+const settings = { open: openSocket };
+
+/** A test gives an `open` of its own. */
+export const configureSocket = (changes) => void Object.assign(settings, changes);
+
+export const link = createLink(async (token) => settings.open(token));

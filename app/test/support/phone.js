@@ -16,5 +16,5 @@ jest.mock("expo-notifications", () => ({
   dismissAllNotificationsAsync: async () => {},
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => {} })),
 }));
-// No test reaches a real socket. One that wants chat gives `io` an emitter of its own.
+// No test reaches a real socket. One that wants chat gives `configureSocket` an emitter of its own.
 jest.mock("socket.io-client", () => ({ io: jest.fn(() => require("./emitter").createEmitter({}, { reachable: false }).open()) }));
