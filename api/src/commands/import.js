@@ -1,38 +1,63 @@
-import fs from "node:fs/promises";
-import { Readable } from "node:stream";
+import { randomUUID } from "node:crypto";
 import { pipeline } from "node:stream/promises";
+import { z } from "zod";
 import { createClock } from "../clock.js";
 import { readConfig } from "../config.js";
 import { toEvent } from "../db/queries/events.js";
 import { UserError } from "../errors.js";
-import { decode, readSource } from "../pipeline/read.js";
-import { storeRead } from "../pipeline/store/index.js";
+import { readBytes } from "../pipeline/read-file.js";
+import { decode, MAX_FILE_BYTES, readSource } from "../pipeline/read.js";
+import { creditOf } from "../pipeline/store/credits.js";
 import { countsLine, readLines } from "../pipeline/store/report.js";
-import { openStorage } from "../storage.js";
+import { SOURCE_FIELDS } from "../pipeline/store/source-fields.js";
+import { runTask } from "./hand-off.js";
 
-function* eventLines({ read, source, licence, now }) {
-  for (const { occurrence, ...draft } of read.events) {
-    const sources = [{ name: source, url: draft.source_url, licence }];
-    const row = { ...draft, source_name: source, source_checked_at: now, sources, changed_at: null, sample: false };
-    yield `${JSON.stringify(toEvent(row, "it", { whole: true }))}\n`;
-  }
+const PROGRESS_EVERY_MS = 2000;
+
+const Options = z.object({ source: SOURCE_FIELDS.name, licence: SOURCE_FIELDS.licence, site: SOURCE_FIELDS.site });
+
+function checkOptions(options) {
+  const { data, error } = Options.safeParse(options);
+  if (error) throw new UserError(error.issues.map(({ path: [name], message }) => `--${name} ${message}.`).join("\n"));
+  return { ...options, ...data };
 }
 
-export async function importFile(file, { city, source, format, licence = null, site, dryRun }) {
+/** Runs `work(say)`, and prints the latest thing that it said for as long as it takes. A short import prints none of it. */
+async function withProgress(work) {
+  const started = Date.now();
+  let doing = "Reading the file";
+  const timer = setInterval(() => console.error(`${doing} (${Math.round((Date.now() - started) / 1000)} s)`), PROGRESS_EVERY_MS);
+  return work((words) => (doing = words)).finally(() => clearInterval(timer));
+}
+
+async function printEvents(events, { source, licence, now }) {
+  function* lines() {
+    for (const { occurrence, given_place, ...draft } of events) {
+      const sources = [{ name: source, url: draft.source_url, licence }];
+      const row = { ...draft, source_name: source, source_checked_at: now, sources, changed_at: null, sample: false };
+      yield `${JSON.stringify(toEvent(row, "it", { whole: true }))}\n`;
+    }
+  }
+  // A reader such as `head` closes the pipe once it has enough.
+  await pipeline(lines(), process.stdout, { end: false }).catch((error) => error.code === "EPIPE" || Promise.reject(error));
+}
+
+export async function importFile(file, options) {
+  const { city, source, format, licence, site, dryRun } = checkOptions(options);
   const config = readConfig(process.env);
   const now = createClock(config).now();
-  const bytes = await fs.readFile(file).catch((error) => {
-    throw new UserError(`Cannot read ${file}: ${error.message}.`);
+  const about = { city, source, now, ...creditOf({ format, licence, site }) };
+
+  const { events, ...read } = await withProgress(async (say) => {
+    const onProgress = ({ done, total }) => say(`Read ${done} of ${total} rows`);
+    return readSource({ text: decode(await readBytes(file, MAX_FILE_BYTES)), format, city, now, baseUrl: site, onProgress });
   });
-  const read = await readSource({ text: decode(bytes), format, city, now, baseUrl: site });
-  const job = { city, source, licence, url: site, read, now };
-  if (dryRun) {
-    await pipeline(Readable.from(eventLines(job)), process.stdout, { end: false }).catch((error) => {
-      if (error.code !== "EPIPE") throw error;
-    });
-    return console.error([`${read.events.length} events read, ${read.skipped.length} skipped. Nothing was stored.`, ...readLines(read)].join("\n"));
+
+  async function store(say) {
+    say(`Storing ${events.length} events`);
+    return countsLine(await runTask(config, { name: "import", input: { ...about, read, readId: randomUUID() }, items: events }));
   }
-  const db = await openStorage(config);
-  const counts = await storeRead(db, job).finally(db.close);
-  console.error([`${source}: ${countsLine({ ...counts, skipped: read.skipped.length })}.`, ...readLines(read)].join("\n"));
+  if (dryRun) await printEvents(events, about);
+  const outcome = dryRun ? `${events.length} read, ${read.skipped.length} skipped, and nothing stored` : await withProgress(store);
+  console.error([`${source}: ${outcome}.`, ...readLines(read)].join("\n"));
 }

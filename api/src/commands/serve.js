@@ -7,6 +7,7 @@ import { deleteExpired } from "../db/queries/housekeeping.js";
 import { createLog } from "../log.js";
 import { startServer } from "../server.js";
 import { openStorage } from "../storage.js";
+import { receiveTasks } from "./hand-off.js";
 
 export async function serve({ live = false, samples = false }) {
   const stopAsked = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
@@ -28,6 +29,7 @@ export async function serve({ live = false, samples = false }) {
       await topUp();
       every("1 * * * *", "Adding sample events", topUp);
     }
+    if (!config.databaseUrl) stops.push(receiveTasks(services));
     const server = await startServer(services);
     stops.push(server.close);
     every("17 * * * *", "Housekeeping", () => db.asAccounts(deleteExpired).then(db.vacuum));

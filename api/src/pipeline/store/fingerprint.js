@@ -8,7 +8,7 @@ const digest = (values) => createHash("md5").update(JSON.stringify(values)).dige
 const roughly = (value) => (typeof value === "number" ? value.toFixed(3) : value);
 
 export function fingerprintOf(draft) {
-  const { title, starts_at, ends_at, time_known, address, given_place = [draft.venue_name], description, description_en } = draft;
+  const { title, starts_at, ends_at, time_known, address, given_place, description, description_en } = draft;
   const { venue_name, lat, lon, listed_until, category, tags, moods, mood_evidence, search_terms, summaries, source_url } = draft;
   return [
     digest([title, starts_at, ends_at, time_known, address, given_place.map(roughly)]),
