@@ -12,35 +12,7 @@ import { startNotifications, useNotificationSetting } from "@/stores/notificatio
 import { changePlan, findPlan, markRead, usePlans } from "@/stores/plans";
 import { goLive } from "@/stores/realtime";
 import { endSession, restoreSession, startSession } from "@/stores/session";
-import { ADA, BEA, createChatServer, idOf, NOW, PLAN, settled } from "./support/social";
-
-const profile = {
-  id: ADA,
-  nickname: "ada",
-  default_city_id: "bologna",
-  language: "en",
-  searchable: true,
-  share_saves: false,
-  share_tastes: false,
-  created_at: NOW,
-};
-const absent = Object.fromEntries(
-  ["venue_name", "address", "lat", "lon", "ends_at", "source_url", "ai_summary", "ai_summary_lang", "summary_kind", "changed_at"].map((field) => [
-    field,
-    null,
-  ]),
-);
-const event = {
-  ...absent,
-  ...{ id: idOf(4), title: "Jazz", description: "", category: "music", tags: [], city_id: "bologna", status: "active", sample: false },
-  ...{ starts_at: NOW, listed_until: NOW, time_known: true, moods: {}, mood_evidence: {} },
-  ...{ source_id: "jazz", source_name: "Agenda", source_checked_at: NOW, sources: [] },
-};
-const invite = { id: idOf(5), title: "Sabato", owner_nickname: "bea", state: "invited" };
-const plan = {
-  ...{ id: PLAN, title: "Venerdì", owner_id: BEA, owner_nickname: "bea", state: "accepted", status: "open", created_at: NOW, updated_at: NOW },
-  ...{ event_id: event.id, event, members: [], proposals: [], last_seq: 0, unread: 0 },
-};
+import { ADA, BEA, createChatServer, invite, PLAN, plan, profile, settled } from "./support/social";
 
 let server, calls, stops;
 
@@ -128,6 +100,14 @@ it("has a PushService that receives only while a token is registered", () => {
   push.unregister();
   push.fire("after");
   expect(received).toEqual(["during"]);
+});
+
+it("clears the badge when the latest message has gone with its author's account", async () => {
+  server.plans = [{ ...plan, unread: 1, last_seq: 2 }];
+  await enter();
+  server.markRead = () => Object.assign(server.plans[0], { unread: 0 });
+  await markRead(PLAN, 1);
+  expect(useBadges.getState().Plans).toBe(0);
 });
 
 it("learns what happened during a drop of the connection", async () => {

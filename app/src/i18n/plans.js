@@ -140,7 +140,7 @@ export default {
     proposals: "Proposals",
     proposeHint: "Propose a meeting time, a meeting point or a note. Everyone can vote.",
     kinds: { time: "Time", place: "Place", note: "Note", event: "Another event" },
-    proposeKind: { time: "Propose a meeting time", place: "Propose a meeting point", note: "Add a note" },
+    proposeKind: { time: "Propose a meeting time", place: "Propose a place to meet", note: "Add a note" },
     propose: "Propose",
     day: "Day",
     hour: "Hour",

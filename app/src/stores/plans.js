@@ -65,9 +65,10 @@ export const countMessage = ({ plan_id, seq }, { own }) =>
 export const markRead = (id, seq) =>
   quietly(id, async (plans) => {
     const plan = byId(plans, id);
-    if (!plan?.unread || seq < plan.last_seq) return plans;
+    if (!plan?.unread || !seq) return plans;
     await api.markRead({ id, seq });
-    return withPlan(plans, { ...plan, last_seq: seq, unread: 0 });
+    // Later numbers may be unread messages, or ones that went with their author's account.
+    return seq < plan.last_seq ? fetchInto(plans, id) : withPlan(plans, { ...plan, last_seq: seq, unread: 0 });
   });
 
 usePlans.subscribe(({ data }) => useBadges.setState({ Plans: (data ?? []).reduce((news, plan) => news + (isInvite(plan) ? 1 : plan.unread), 0) }));

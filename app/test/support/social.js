@@ -6,6 +6,34 @@ export const idOf = (number) => `00000000-0000-4000-8000-${String(number).padSta
 export const [ADA, BEA, PLAN] = [idOf(1), idOf(2), idOf(3)];
 export const NOW = "2027-05-14T17:00:00+02:00";
 
+export const profile = {
+  id: ADA,
+  nickname: "ada",
+  default_city_id: "bologna",
+  language: "en",
+  searchable: true,
+  share_saves: false,
+  share_tastes: false,
+  created_at: NOW,
+};
+const absent = Object.fromEntries(
+  ["venue_name", "address", "lat", "lon", "ends_at", "source_url", "ai_summary", "ai_summary_lang", "summary_kind", "changed_at"].map((field) => [
+    field,
+    null,
+  ]),
+);
+const event = {
+  ...absent,
+  ...{ id: idOf(4), title: "Jazz", description: "", category: "music", tags: [], city_id: "bologna", status: "active", sample: false },
+  ...{ starts_at: NOW, listed_until: NOW, time_known: true, moods: {}, mood_evidence: {} },
+  ...{ source_id: "jazz", source_name: "Agenda", source_checked_at: NOW, sources: [] },
+};
+export const invite = { id: idOf(5), title: "Sabato", owner_nickname: "bea", state: "invited" };
+export const plan = {
+  ...{ id: PLAN, title: "Venerdì", owner_id: BEA, owner_nickname: "bea", state: "accepted", status: "open", created_at: NOW, updated_at: NOW },
+  ...{ event_id: event.id, event, members: [], proposals: [], last_seq: 0, unread: 0 },
+};
+
 /** Lets every reply that is on its way arrive. */
 export const settled = () => new Promise((resolve) => setTimeout(resolve));
 

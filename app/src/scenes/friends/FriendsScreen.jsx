@@ -1,8 +1,10 @@
 import { LIMITS, Query } from "@mood-events/core";
 import Search from "lucide-react-native/icons/search";
 import Users from "lucide-react-native/icons/users";
+import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { IconButton } from "@/components/IconButton";
 import { Rows } from "@/components/Rows";
 import { TabScreen } from "@/components/Screen";
 import { StaleNotice } from "@/components/StaleNotice";
@@ -58,7 +60,7 @@ export function FriendsScreen() {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        clearButtonMode="while-editing"
+        right={Boolean(typed) && <IconButton icon={X} label={t("friends.clear")} onPress={() => setTyped("")} />}
       />
       {query ? <SearchResults query={query} /> : <Contacts />}
     </TabScreen>

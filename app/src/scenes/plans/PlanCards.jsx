@@ -15,7 +15,7 @@ import { offerNotifications } from "@/stores/notifications";
 import { changePlan } from "@/stores/plans";
 import { colors } from "@/theme/tokens";
 
-const STATUS_TONES = { open: "neutral", confirmed: "success", cancelled: "warning" };
+const STATUS_TONES = { open: "notice", confirmed: "success", cancelled: "warning" };
 
 export const statusBadge = (t, { status }) => ({ label: t(`plans.status.${status}`), tone: STATUS_TONES[status] });
 
@@ -45,7 +45,7 @@ export function PlanCard({ plan, onPress }) {
   return (
     <Touchable
       testID="plan-card"
-      label={[plan.title, facts, ...badges.map((badge) => badge.label)].join(", ")}
+      label={[...new Set([plan.title, plan.event.title]), facts, ...badges.map((badge) => badge.label)].join(", ")}
       onPress={onPress}
       className="flex-row items-center gap-2 rounded-card border-2 border-outline bg-card p-4"
     >

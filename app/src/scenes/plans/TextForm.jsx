@@ -19,9 +19,14 @@ export function TextForm({ schema, initial = "", submitLabel, onSubmit, ...field
     );
   }
 
+  function edit(typed) {
+    setText(typed);
+    setAttempt({ busy });
+  }
+
   return (
     <>
-      <TextField value={text} onChangeText={setText} onSubmitEditing={submit} error={failure && errorText(failure)} {...field} />
+      <TextField value={text} onChangeText={edit} onSubmitEditing={submit} error={failure && errorText(failure)} {...field} />
       <Button label={submitLabel} busy={busy} onPress={submit} />
     </>
   );

@@ -90,6 +90,8 @@ function Conversation({ plan, chat }) {
       renderBubble={bare}
       renderTextMessage={renderBubble}
       customDateHeaderText={(instant) => instantText(instant, now)}
+      // The library wraps each bubble in one control, which is all that a screen reader can reach.
+      onMessagePress={({ metadata }) => metadata?.unsent.error && chat.retry(metadata.unsent)}
       customBottomComponent={nothing}
       flatListProps={{ ListFooterComponent: older, contentContainerStyle: { flexGrow: 1 }, keyboardShouldPersistTaps: "handled" }}
     />
