@@ -1,7 +1,6 @@
-import { MOOD_IDS } from "@mood-events/core";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Search from "lucide-react-native/icons/search";
-import { memo, useCallback, useEffect, useMemo, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
@@ -20,19 +19,20 @@ import { Fold } from "./Fold";
 import { MoodPager } from "./MoodPager";
 import { MoodRow } from "./MoodRow";
 import { useDayEvents } from "./useDayEvents";
+import { useTabSwipe } from "./useTabSwipe";
 
 const HINT_NEEDS_PX = 380;
 const FOLD_AFTER_PX = 80;
 /** On a small phone or with large text the band takes more of the height than this, and folds away too. */
 const ROOMY_BAND_SHARE = 0.18;
 
-const Where = memo(function Where({ navigation }) {
+const Where = memo(function Where({ navigation, tabSwipe }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const narrow = width / fontScale < HINT_NEEDS_PX;
   return (
     <View className="gap-2.5 pb-2 pt-2.5">
-      <View className="flex-row gap-2 px-4">
+      <View className="flex-row gap-2 px-4" {...tabSwipe.on}>
         <CityPill />
         <Touchable
           label={t("discover.searchHint")}
@@ -64,20 +64,16 @@ export function DiscoverScreen({ navigation }) {
   const { t } = useTranslation();
   const view = useDayEvents();
   const mood = useMood();
+  const tabSwipe = useTabSwipe(navigation);
   const { height } = useWindowDimensions();
   const [bandHeight, setBandHeight] = useState(0);
   const [choosingCity, setChoosingCity] = useState(false);
-  const [touchedList, setTouchedList] = useState(true);
 
   // A new list starts at its top, so what was folded for another opens again.
   const listKey = `${view.city} ${view.day} ${mood}`;
   const [foldedFor, setFoldedFor] = useState(null);
   if (foldedFor && foldedFor !== listKey) setFoldedFor(null);
   const folded = foldedFor === listKey;
-
-  // A swipe on the list moves between Moods, and only past the last one does it go on to the next tab.
-  const swipeEnabled = touchedList && mood === MOOD_IDS.at(-1);
-  useEffect(() => navigation.setOptions({ swipeEnabled }), [navigation, swipeEnabled]);
 
   const actions = useMemo(
     () => ({
@@ -96,18 +92,18 @@ export function DiscoverScreen({ navigation }) {
   const renderPage = useCallback((pageMood) => <EventList view={view} mood={pageMood} actions={actions} />, [view, actions]);
 
   return (
-    <View className="flex-1 bg-page">
-      <View onTouchStart={() => setTouchedList(false)}>
+    <View className="flex-1 bg-page" {...tabSwipe.off}>
+      <View>
         <Band>
           <Fold folded={folded && bandHeight > height * ROOMY_BAND_SHARE}>
             <View onLayout={({ nativeEvent }) => setBandHeight(nativeEvent.layout.height)}>
-              <Where navigation={navigation} />
+              <Where navigation={navigation} tabSwipe={tabSwipe} />
             </View>
           </Fold>
         </Band>
         <Staleness view={view} />
         <Fold folded={folded}>
-          <View className="min-h-11 flex-row items-center pl-4 pr-1">
+          <View className="min-h-11 flex-row items-center pl-4 pr-1" {...tabSwipe.on}>
             <Text variant="lead" heading={1} className="flex-1">
               {t("discover.question")}
             </Text>
@@ -117,7 +113,7 @@ export function DiscoverScreen({ navigation }) {
         {folded && <View className="h-2" />}
         <MoodRow counts={view.listFor?.(mood).mood_counts} />
       </View>
-      <View className="flex-1" onTouchStart={() => setTouchedList(true)}>
+      <View className="flex-1">
         <MoodPager renderPage={renderPage} />
       </View>
       {choosingCity && <CitySheet onClose={() => setChoosingCity(false)} />}

@@ -73,7 +73,7 @@ export const EventList = memo(function EventList({ view, mood, actions }) {
   const { t } = useTranslation();
   const online = useOnline();
   const padding = { paddingHorizontal: layout.gutter, paddingBottom: useTabBarClearance() };
-  if (view.listFor) return <Ranked key={`${view.city} ${view.day}`} view={view} mood={mood} actions={actions} padding={padding} />;
+  if (view.listFor) return <Ranked key={`${view.city} ${view.day} ${mood}`} view={view} mood={mood} actions={actions} padding={padding} />;
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[padding, { paddingTop: layout.gutter }]}>
       {view.error ? <ErrorState message={online ? undefined : t("discover.notStored")} onRetry={view.refresh} /> : <CardSkeletons />}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { Animated, View } from "react-native";
 import { useReducedMotion } from "@/components/useReducedMotion";
 
@@ -12,12 +12,10 @@ export function Fold({ folded, children }) {
   useEffect(() => {
     Animated.timing(progress, { toValue: Number(folded), duration, useNativeDriver: false }).start();
   }, [progress, folded, duration]);
+  const style = useMemo(() => ({ marginTop: Animated.multiply(progress, -height), opacity: Animated.subtract(1, progress) }), [progress, height]);
   return (
     <View className="overflow-hidden">
-      <Animated.View
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        style={{ marginTop: Animated.multiply(progress, -height), opacity: Animated.subtract(1, progress) }}
-      >
+      <Animated.View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={style}>
         {children}
       </Animated.View>
     </View>

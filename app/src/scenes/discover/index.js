@@ -1,3 +1,3 @@
 import { DiscoverScreen } from "./DiscoverScreen";
 
-export const screens = [{ name: "Discover", component: DiscoverScreen, path: "" }];
+export const screens = [{ name: "Discover", component: DiscoverScreen, path: "", options: { swipeEnabled: false } }];
