@@ -1,6 +1,6 @@
 import { MOOD_THRESHOLD, MOODS } from "#core";
 import { button, card, drag, heart, listedTitles, moodChip } from "./support/discover.js";
-import { eventually, seen, startProduct, TODAY } from "./support/index.js";
+import { eventually, screenshot, seen, startProduct, TODAY } from "./support/index.js";
 import { WEEK } from "./support/listings.js";
 
 let product;
@@ -59,6 +59,7 @@ test("cards say what is known of the time, and long runs can be hidden", async (
   expect(await card(page, "Mostra di fotografia").textContent()).toContain("Until 30 Jun");
   expect(await page.getByTestId("after-midnight").textContent()).toContain("DJ set notturno");
   expect(await page.getByTestId("event-count").textContent()).toBe("8 events");
+  await screenshot(page, "every-kind-of-card");
 
   await page.getByRole("switch", { name: "Hide long runs" }).click();
   await seen(page, "7 events").waitFor();

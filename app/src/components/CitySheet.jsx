@@ -11,7 +11,6 @@ import { refreshCities, useCities } from "@/stores/cities";
 import { pickCity, useCity } from "@/stores/discovery";
 import { useServerData } from "@/stores/useServerData";
 import { colors } from "@/theme/tokens";
-import { Badge } from "./Badge";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { ChoiceRow, Row, Rows } from "./Rows";
@@ -67,10 +66,7 @@ export function CitySheet({ onClose }) {
             label={nameOf(id)}
             selected={id === current}
             onPress={() => pick(id)}
-            {...(counts[id] === 0 && {
-              note: <Badge label={t("discover.noListings")} />,
-              spokenLabel: `${nameOf(id)}, ${t("discover.noListings")}`,
-            })}
+            description={counts[id] === 0 ? t("discover.noListings") : undefined}
           />
         ))}
       </Rows>

@@ -32,7 +32,7 @@ const isOpenEnded = (event, schedule) => schedule.longRun && givenEnd(event) ===
 export function hoursText(event) {
   if (!event.time_known) return i18n.t("event.noTime");
   const end = givenEnd(event);
-  return italianTime(Date.parse(event.starts_at)) + (end ? `–${italianTime(end)}` : "");
+  return italianTime(Date.parse(event.starts_at)) + (end ? `–${italianTime(end).replace("00:00", "24:00")}` : "");
 }
 
 /** A card's time line. `day` is the day that the list is about, which then goes unsaid. */
