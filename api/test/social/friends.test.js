@@ -1,3 +1,5 @@
+import { sql } from "drizzle-orm";
+import { LIMITS } from "#core";
 import { befriend, connect, NOBODY, planWith, refused, startSocial } from "./support.js";
 
 let api;
@@ -156,4 +158,18 @@ it.each(["owner", "guest"])("removal by the %s ends sharing and voids pending in
   expect(await guest.try.getFriend({ user_id: owner.id })).toMatchObject(refused(404, "no_friend"));
   expect(await guest.try.answerInvite({ ...pending, state: "accepted" })).toMatchObject(refused(403, "no_access"));
   expect((await guest.listPlans()).plans).toMatchObject([joined]);
+});
+
+it("limits friends and outgoing requests together, for asking and for accepting", async () => {
+  const [popular, asker, other] = await api.people(3);
+  await asker.requestFriend({ user_id: popular.id });
+  await api.db.asOwner((tx) =>
+    tx.execute(sql`
+      with made as (insert into accounts (email) select 'folla' || n || '@example.org' from generate_series(1, ${LIMITS.friends}::int) as n returning id, email),
+        named as (insert into profiles (id, nickname) select id, split_part(email, '@', 1) from made returning id)
+      insert into friendships (requester_id, addressee_id) select ${popular.id}, id from named`),
+  );
+  expect(await popular.try.requestFriend({ user_id: other.id })).toMatchObject(refused(409, "too_many_friends"));
+  expect(await popular.try.answerFriend({ user_id: asker.id, status: "accepted" })).toMatchObject(refused(409, "too_many_friends"));
+  expect([await other.listFriends(), (await asker.listFriends()).friends]).toEqual([NO_CONTACTS, []]);
 });
