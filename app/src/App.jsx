@@ -13,7 +13,7 @@ import { runClock } from "./services/clock";
 import { watchNetwork } from "./services/network";
 import { restoreApp } from "./stores/startup";
 import { fontFiles } from "./theme/fonts";
-import { layout } from "./theme/tokens";
+import { layout, swipeable } from "./theme/tokens";
 
 export function App() {
   const { language } = useTranslation().i18n;
@@ -33,7 +33,7 @@ export function App() {
         <KeyboardProvider>
           <StatusBar style="light" />
           <View className="flex-1 items-center bg-outline-soft">
-            <View role="main" className="w-full flex-1 overflow-hidden bg-page" style={{ maxWidth: layout.column }}>
+            <View role="main" className="w-full flex-1 overflow-hidden bg-page" style={[swipeable, { maxWidth: layout.column }]}>
               {restored && (fontsLoaded || fontError) && <Navigation />}
               <Notices />
             </View>

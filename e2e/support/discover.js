@@ -20,8 +20,6 @@ export async function drag(page, [fromX, fromY], [toX, toY]) {
   for (let step = 1; step <= steps; step++) {
     await touch("touchMove", { x: fromX + ((toX - fromX) * step) / steps, y: fromY + ((toY - fromY) * step) / steps });
   }
-  // Chromium hands over moves once a frame, and would keep the last for the next gesture.
-  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
   await touch("touchEnd");
   await devtools.detach();
 }

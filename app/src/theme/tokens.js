@@ -52,4 +52,7 @@ export const layout = { gutter: 16, column: 560, tabBarHeight: 64, tabBarMargin:
 /** Smooth corners on iOS. */
 export const smooth = { borderCurve: "continuous" };
 
+/** For a browser: a sideways drag here is the app's swipe. Taken for a scroll, its moves come late and spill into the next swipe. */
+export const swipeable = { touchAction: "pan-y pinch-zoom" };
+
 export const floating = { boxShadow: "0 8px 20px rgba(11, 42, 46, 0.22)" };

@@ -6,7 +6,7 @@ import { RefreshControl } from "@/components/RefreshControl";
 import { useTabBarClearance } from "@/components/Screen";
 import { CardSkeletons, ErrorState } from "@/components/States";
 import { useOnline } from "@/services/network";
-import { layout } from "@/theme/tokens";
+import { layout, swipeable } from "@/theme/tokens";
 import { AfterMidnight, ListFoot, ListHead } from "./ListParts";
 import { NoEvents } from "./NoEvents";
 import { isLongRun } from "./useDayEvents";
@@ -14,11 +14,11 @@ import { isLongRun } from "./useDayEvents";
 const NO_EVENTS = { id: "none" };
 const USUAL_PX = { controls: 290, card: 140, compactCard: 75 };
 
-// The strip follows the evening's own events, and is not buried under the long runs that close the list.
+// The strip follows what is still to start, and is not buried under the long runs and the events under way.
 function rowsOf({ events, after_midnight }) {
   const rows = events.length > 0 ? events : [NO_EVENTS];
   if (after_midnight.length === 0) return rows;
-  const at = events.length > 0 ? events.findLastIndex((event) => !isLongRun(event)) + 1 : 0;
+  const at = events.findLastIndex((event) => event.rank.time === 1 && !isLongRun(event)) + 1;
   return [...rows.slice(0, at), { id: "night", night: after_midnight }, ...rows.slice(at)];
 }
 
@@ -37,7 +37,7 @@ const Card = memo(function Card({ onOpen, ...props }) {
   return <LinkedEventCard {...props} onPress={() => onOpen(props.event.id)} />;
 });
 
-function Ranked({ view, mood, actions, padding }) {
+function Ranked({ view, mood, actions, contentStyle }) {
   const { height } = useWindowDimensions();
   const list = view.listFor(mood);
   const rows = useMemo(() => rowsOf(list), [list]);
@@ -59,7 +59,7 @@ function Ranked({ view, mood, actions, padding }) {
       maxToRenderPerBatch={6}
       windowSize={5}
       scrollEventThrottle={32}
-      contentContainerStyle={padding}
+      contentContainerStyle={contentStyle}
       onScroll={actions.onScroll}
       refreshControl={<RefreshControl refreshing={view.refreshing} onRefresh={view.refresh} />}
       ListHeaderComponent={<ListHead count={list.events.length} hasLongRuns={view.longRunsFor(mood) > 0} onOpenTastes={actions.openTastes} />}
@@ -72,10 +72,10 @@ function Ranked({ view, mood, actions, padding }) {
 export const EventList = memo(function EventList({ view, mood, actions }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const padding = { paddingHorizontal: layout.gutter, paddingBottom: useTabBarClearance() };
-  if (view.listFor) return <Ranked key={`${view.city} ${view.day} ${mood}`} view={view} mood={mood} actions={actions} padding={padding} />;
+  const contentStyle = { ...swipeable, flexGrow: 1, paddingHorizontal: layout.gutter, paddingBottom: useTabBarClearance() };
+  if (view.listFor) return <Ranked key={`${view.city} ${view.day} ${mood}`} view={view} mood={mood} actions={actions} contentStyle={contentStyle} />;
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={[padding, { paddingTop: layout.gutter }]}>
+    <ScrollView tabIndex={0} contentContainerStyle={[contentStyle, { paddingTop: layout.gutter }]}>
       {view.error ? <ErrorState message={online ? undefined : t("discover.notStored")} onRetry={view.refresh} /> : <CardSkeletons />}
     </ScrollView>
   );
