@@ -116,7 +116,7 @@ test("swiping the list moves between Moods, and swiping the header between tabs"
   await page.waitForURL("**/saved");
 });
 
-test("the list is virtualised, and keeps its place through a visit to the detail", async () => {
+test("the list is virtualised, and keeps its place through a visit to the detail, and starts again for another Mood", async () => {
   const page = await discover();
   await button(page, "Sun 16 May").click();
   await seen(page, "61 events").waitFor();
@@ -133,6 +133,13 @@ test("the list is virtualised, and keeps its place through a visit to the detail
   await seen(page, "Why it may suit you").waitFor();
   await page.goBack();
   await eventually(async () => expect(await card(page, "Incontro numero 126").boundingBox()).toEqual(before));
+
+  await moodChip(page, "Food for thought").click();
+  await seen(page, "60 events").waitFor();
+  await eventually(async () => {
+    expect(await list.evaluate((scroller) => scroller.scrollTop)).toBe(0);
+    expect((await listedTitles(page)).slice(0, 7)).toEqual([101, 102, 103, 104, 105, 106, 107].map((number) => `Incontro numero ${number}`));
+  });
 });
 
 test("the detail gives an honest reason, its source and the notice, and survives a reload", async () => {

@@ -1,11 +1,12 @@
 import { View } from "react-native";
 import { colors } from "@/theme/tokens";
+import { Glyph } from "./Glyph";
 import { Text } from "./Text";
 import { toggleState } from "./toggleState";
 import { Touchable } from "./Touchable";
 
 /** A choice that is on or off. `tint` is the colour behind its icon. */
-export function Chip({ label, spokenLabel, icon: Icon, tint, count, selected = false, className = "", ...props }) {
+export function Chip({ label, spokenLabel, icon, tint, count, selected = false, className = "", ...props }) {
   const box = selected ? "border-band bg-band" : "border-outline bg-card";
   return (
     <Touchable
@@ -14,9 +15,9 @@ export function Chip({ label, spokenLabel, icon: Icon, tint, count, selected = f
       className={`flex-row items-center gap-2 rounded-chip border py-1 pr-3 ${tint ? "pl-1.5" : "pl-3"} ${box} ${className}`}
       {...props}
     >
-      {Icon && (
+      {icon && (
         <View className={tint ? "h-8 w-8 items-center justify-center rounded-badge" : ""} style={{ backgroundColor: tint }}>
-          <Icon size={18} color={selected && !tint ? colors.onBand : colors.heading} />
+          <Glyph icon={icon} size={18} color={selected && !tint ? colors.onBand : colors.heading} />
         </View>
       )}
       <Text variant="label" tone={selected ? "onBand" : "title"} className="shrink">

@@ -6,7 +6,7 @@ import { useReducedMotion } from "./useReducedMotion";
 export function ChoiceScroller({ chosen, label, className, children }) {
   const scroller = useRef(null);
   const [width, setWidth] = useState(0);
-  const cells = useRef([]);
+  const chosenCell = useRef(null);
   const animated = !useReducedMotion();
 
   useEffect(() => {
@@ -14,7 +14,7 @@ export function ChoiceScroller({ chosen, label, className, children }) {
     const frame = requestAnimationFrame(() => {
       if (chosen <= 0 || width === 0) return scroller.current?.scrollTo({ x: 0, animated });
       const centre = (x, _y, cellWidth) => scroller.current?.scrollTo({ x: Math.max(0, x + (cellWidth - width) / 2), animated });
-      cells.current[chosen]?.measure(centre);
+      chosenCell.current?.measure(centre);
     });
     return () => cancelAnimationFrame(frame);
   }, [chosen, width, animated]);
@@ -29,7 +29,7 @@ export function ChoiceScroller({ chosen, label, className, children }) {
     >
       <View role="group" aria-label={label} className={`flex-row ${className}`}>
         {Children.map(children, (child, index) => (
-          <View ref={(cell) => void (cells.current[index] = cell)} collapsable={false}>
+          <View ref={index === chosen ? chosenCell : undefined} collapsable={false}>
             {child}
           </View>
         ))}

@@ -8,6 +8,7 @@ import { placeText, whenText } from "@/i18n/eventText";
 import { colors } from "@/theme/tokens";
 import { Badge } from "./Badge";
 import { statusBadges } from "./eventBadges";
+import { Glyph } from "./Glyph";
 import { IconButton } from "./IconButton";
 import { moodLook } from "./moodLooks";
 import { FIXED_CAPTION, Text } from "./Text";
@@ -24,7 +25,7 @@ export function EventCard({ event, now, day, mood, note, saved = false, onPress,
   const { t } = useTranslation();
   const moodIds = listedMoods(event.moods);
   const moodId = moodIds.includes(mood) ? mood : moodIds[0];
-  const { icon: Icon, tint } = moodId ? moodLook(moodId) : NO_MOOD;
+  const { icon, tint } = moodId ? moodLook(moodId) : NO_MOOD;
   const compact = scheduleOf(event).longRun;
   const [when, place] = [whenText(event, { day, now }), placeText(event)];
   const moodBadge = moodId && { label: localised(moodById(moodId)), tint };
@@ -64,7 +65,7 @@ export function EventCard({ event, now, day, mood, note, saved = false, onPress,
           )}
         </View>
         <View className={`items-center justify-center gap-1 ${compact ? "w-12" : "w-20 px-1"}`} style={{ backgroundColor: tint }}>
-          <Icon size={compact ? 20 : 28} color={colors.heading} />
+          <Glyph icon={icon} size={compact ? 20 : 28} color={colors.heading} />
           {!compact && (
             <Text variant="caption" weight="semibold" tone="heading" {...FIXED_CAPTION}>
               {category}

@@ -1,11 +1,12 @@
 import { colors } from "@/theme/tokens";
+import { Glyph } from "./Glyph";
 import { Touchable } from "./Touchable";
 
 /** `tone` names one of the theme's colours. */
-export function IconButton({ icon: Icon, tone = "heading", filled, size = 22, className = "", ...props }) {
+export function IconButton({ icon, tone = "heading", filled, size = 22, className = "", ...props }) {
   return (
     <Touchable className={`items-center justify-center rounded-chip ${props.disabled ? "opacity-50" : ""} ${className}`} {...props}>
-      <Icon size={size} color={colors[tone]} fill={filled ? colors[tone] : "none"} />
+      <Glyph icon={icon} size={size} color={colors[tone]} fill={filled ? colors[tone] : "none"} />
     </Touchable>
   );
 }

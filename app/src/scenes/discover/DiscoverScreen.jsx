@@ -26,39 +26,44 @@ const FOLD_AFTER_PX = 80;
 /** On a small phone or with large text the band takes more of the height than this, and folds away too. */
 const ROOMY_BAND_SHARE = 0.18;
 
-const Where = memo(function Where({ navigation, tabSwipe }) {
+const Where = memo(function Where({ navigation, tabSwipe, folded }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const [bandHeight, setBandHeight] = useState(0);
   const narrow = width / fontScale < HINT_NEEDS_PX;
   return (
-    <View className="gap-2.5 pb-2 pt-2.5">
-      <View className="flex-row gap-2 px-4" {...tabSwipe.on}>
-        <CityPill />
-        <Touchable
-          label={t("discover.searchHint")}
-          onPress={() => navigation.navigate("Search")}
-          className="flex-1 flex-row items-center gap-2 rounded-full bg-band-deep px-3"
-        >
-          <Search size={18} color={colors.onBand} />
-          <Text variant="small" tone="onBand" numberOfLines={1} className="shrink">
-            {t(narrow ? "discover.search" : "discover.searchHint")}
-          </Text>
-        </Touchable>
-      </View>
-      <DayStrip />
-    </View>
+    <Band>
+      <Fold folded={folded && bandHeight > height * ROOMY_BAND_SHARE}>
+        <View className="gap-2.5 pb-2 pt-2.5" onLayout={({ nativeEvent }) => setBandHeight(nativeEvent.layout.height)}>
+          <View className="flex-row gap-2 px-4" {...tabSwipe.on}>
+            <CityPill />
+            <Touchable
+              label={t("discover.searchHint")}
+              onPress={() => navigation.navigate("Search")}
+              className="flex-1 flex-row items-center gap-2 rounded-full bg-band-deep px-3"
+            >
+              <Search size={18} color={colors.onBand} />
+              <Text variant="small" tone="onBand" numberOfLines={1} className="shrink">
+                {t(narrow ? "discover.search" : "discover.searchHint")}
+              </Text>
+            </Touchable>
+          </View>
+          <DayStrip />
+        </View>
+      </Fold>
+    </Band>
   );
 });
 
 /** Says so when the list on screen is an older copy. */
-function Staleness({ view }) {
+const Staleness = memo(function Staleness({ view }) {
   const { t } = useTranslation();
   const age = view.listFor ? ageText(view.fetchedAt, view.now) : undefined;
   if (!useOnline()) return <OfflineBanner detail={age} />;
   if (!view.error || !view.listFor) return null;
   const retry = <Button small variant="quiet" label={t("common.retry")} busy={view.refreshing} onPress={view.refresh} />;
   return <Banner icon={CloudOff} title={t("common.loadFailed")} detail={age} right={retry} />;
-}
+});
 
 export function DiscoverScreen({ navigation }) {
   const { t } = useTranslation();
@@ -66,14 +71,16 @@ export function DiscoverScreen({ navigation }) {
   const mood = useMood();
   const tabSwipe = useTabSwipe(navigation);
   const { height } = useWindowDimensions();
-  const [bandHeight, setBandHeight] = useState(0);
   const [choosingCity, setChoosingCity] = useState(false);
 
   // A new list starts at its top, so what was folded for another opens again.
   const listKey = `${view.city} ${view.day} ${mood}`;
-  const [foldedFor, setFoldedFor] = useState(null);
-  if (foldedFor && foldedFor !== listKey) setFoldedFor(null);
-  const folded = foldedFor === listKey;
+  const [shownKey, setShownKey] = useState(listKey);
+  const [folded, setFolded] = useState(false);
+  if (shownKey !== listKey) {
+    setShownKey(listKey);
+    setFolded(false);
+  }
 
   const actions = useMemo(
     () => ({
@@ -83,24 +90,18 @@ export function DiscoverScreen({ navigation }) {
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         // A list that would fit once folded is left alone, or it would spring back and unfold.
         const longEnough = contentSize.height > layoutMeasurement.height + height / 2;
-        if (contentOffset.y <= 0) setFoldedFor(null);
-        else if (contentOffset.y > FOLD_AFTER_PX && longEnough) setFoldedFor(listKey);
+        if (contentOffset.y <= 0) setFolded(false);
+        else if (contentOffset.y > FOLD_AFTER_PX && longEnough) setFolded(true);
       },
     }),
-    [navigation, height, listKey],
+    [navigation, height],
   );
   const renderPage = useCallback((pageMood) => <EventList view={view} mood={pageMood} actions={actions} />, [view, actions]);
 
   return (
     <View className="flex-1 bg-page" {...tabSwipe.off}>
       <View>
-        <Band>
-          <Fold folded={folded && bandHeight > height * ROOMY_BAND_SHARE}>
-            <View onLayout={({ nativeEvent }) => setBandHeight(nativeEvent.layout.height)}>
-              <Where navigation={navigation} tabSwipe={tabSwipe} />
-            </View>
-          </Fold>
-        </Band>
+        <Where navigation={navigation} tabSwipe={tabSwipe} folded={folded} />
         <Staleness view={view} />
         <Fold folded={folded}>
           <View className="min-h-11 flex-row items-center pl-4 pr-1" {...tabSwipe.on}>

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo } from "react";
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
 import { LinkedEventCard } from "@/components/LinkedEventCard";
@@ -22,8 +22,6 @@ function rowsOf({ events, after_midnight }) {
   return [...rows.slice(0, at), { id: "night", night: after_midnight }, ...rows.slice(at)];
 }
 
-const keyOf = ({ id }) => id;
-
 // A Mood switch draws only the cards that can be seen, in one pass. The rest follow once those are painted.
 function firstScreenful(rows, windowHeight) {
   let count = 0;
@@ -41,6 +39,15 @@ function Ranked({ view, mood, actions, contentStyle }) {
   const { height } = useWindowDimensions();
   const list = view.listFor(mood);
   const rows = useMemo(() => rowsOf(list), [list]);
+  const firstCount = firstScreenful(rows, height);
+  const switching = useDeferredValue(mood) !== mood;
+  const data = useMemo(() => (switching ? rows.slice(0, firstCount) : rows), [rows, switching, firstCount]);
+  // The first cards are keyed by their place, so that the next Mood refills them and builds none.
+  const keyOf = useCallback((row, index) => (index < firstCount ? String(index) : row.id), [firstCount]);
+
+  const scroller = useRef(null);
+  useEffect(() => scroller.current.scrollToOffset({ offset: 0, animated: false }), [mood]);
+
   const renderItem = useCallback(
     ({ item }) => {
       const card = (event) => <Card key={item.night && event.id} event={event} day={view.day} mood={mood} onOpen={actions.openEvent} />;
@@ -52,10 +59,11 @@ function Ranked({ view, mood, actions, contentStyle }) {
   return (
     <FlatList
       testID="event-list"
-      data={rows}
+      ref={scroller}
+      data={data}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      initialNumToRender={firstScreenful(rows, height)}
+      initialNumToRender={firstCount}
       maxToRenderPerBatch={6}
       windowSize={5}
       scrollEventThrottle={32}
@@ -73,7 +81,7 @@ export const EventList = memo(function EventList({ view, mood, actions }) {
   const { t } = useTranslation();
   const online = useOnline();
   const contentStyle = { ...swipeable, flexGrow: 1, paddingHorizontal: layout.gutter, paddingBottom: useTabBarClearance() };
-  if (view.listFor) return <Ranked key={`${view.city} ${view.day} ${mood}`} view={view} mood={mood} actions={actions} contentStyle={contentStyle} />;
+  if (view.listFor) return <Ranked key={`${view.city} ${view.day}`} view={view} mood={mood} actions={actions} contentStyle={contentStyle} />;
   return (
     <ScrollView tabIndex={0} contentContainerStyle={[contentStyle, { paddingTop: layout.gutter }]}>
       {view.error ? <ErrorState message={online ? undefined : t("discover.notStored")} onRetry={view.refresh} /> : <CardSkeletons />}

@@ -1,5 +1,6 @@
 import Moon from "lucide-react-native/icons/moon";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
@@ -10,7 +11,7 @@ import { setHideLongRuns, useDiscovery } from "@/stores/discovery";
 import { colors, smooth } from "@/theme/tokens";
 import { ageText } from "./ageText";
 
-export function ListHead({ count, hasLongRuns, onOpenTastes }) {
+export const ListHead = memo(function ListHead({ count, hasLongRuns, onOpenTastes }) {
   const { t } = useTranslation();
   const hidden = useDiscovery((discovery) => discovery.hideLongRuns);
   return (
@@ -42,7 +43,7 @@ export function ListHead({ count, hasLongRuns, onOpenTastes }) {
       )}
     </View>
   );
-}
+});
 
 export function AfterMidnight({ children }) {
   const { t } = useTranslation();
@@ -60,7 +61,7 @@ export function AfterMidnight({ children }) {
 }
 
 /** Refreshing for those who cannot pull: a mouse, a keyboard, a screen reader. */
-export function ListFoot({ view }) {
+export const ListFoot = memo(function ListFoot({ view }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center justify-center">
@@ -68,4 +69,4 @@ export function ListFoot({ view }) {
       <Button small variant="quiet" icon={RefreshCw} label={t("discover.refresh")} busy={view.refreshing} onPress={view.refresh} />
     </View>
   );
-}
+});
