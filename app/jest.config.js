@@ -7,7 +7,6 @@ const TRANSFORMED = [
   "standard-navigation",
   "@flyerhq",
   "@gorhom",
-  "@shopify",
   "nativewind",
 ];
 
