@@ -178,6 +178,21 @@ test("the detail gives an honest reason, its source and the notice, and survives
   await expectMood(page, null);
 });
 
+test("the question folds away on a scroll, and is back for another city", async () => {
+  const page = await discover();
+  const moodRowTop = async () => (await button(page, "All Moods").boundingBox()).y;
+  const open = await moodRowTop();
+  await button(page, "Sun 16 May").click();
+  await seen(page, "61 events").waitFor();
+  await eventually(async () => {
+    await page.getByTestId("event-list").evaluate((scroller) => (scroller.scrollTop += 200));
+    expect(await moodRowTop()).toBeLessThan(open);
+  });
+  await button(page, "City: Bologna").click();
+  await page.getByRole("radio", { name: /^Milan/ }).click();
+  await eventually(async () => expect(await moodRowTop()).toBe(open));
+});
+
 test("a link to no event says so", async () => {
   const page = await product.open(await product.member(), { path: "/event/00000000-0000-4000-8000-000000000000" });
   expect(await seen(page, "This event is no longer available").textContent()).toBeTruthy();

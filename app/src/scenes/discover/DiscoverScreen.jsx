@@ -1,6 +1,6 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Search from "lucide-react-native/icons/search";
-import { memo, useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
@@ -74,13 +74,8 @@ export function DiscoverScreen({ navigation }) {
   const [choosingCity, setChoosingCity] = useState(false);
 
   // A new list starts at its top, so what was folded for another opens again.
-  const listKey = `${view.city} ${view.day} ${mood}`;
-  const [shownKey, setShownKey] = useState(listKey);
   const [folded, setFolded] = useState(false);
-  if (shownKey !== listKey) {
-    setShownKey(listKey);
-    setFolded(false);
-  }
+  useEffect(() => setFolded(false), [view.city, view.day, mood]);
 
   const actions = useMemo(
     () => ({
