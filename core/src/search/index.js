@@ -1,50 +1,57 @@
 import SearchableMap from "minisearch/SearchableMap";
 import { rankCandidates } from "../ranking.js";
 import { isOnDay } from "../schedule.js";
-import { readQuery } from "./query.js";
+import { isKnownWord, readQuery, stemsFor } from "./query.js";
 import { stem } from "./words.js";
 
 export { searchTermsOf } from "./terms.js";
 
-const SHORTEST_GUESS = 4;
-const MOST_GUESSED_WORDS = 6;
+const SHORTEST_START = 3;
+const SHORTEST_MISSPELLING = 4;
+const LONG_WORD = 8;
 
 /** Indexes `[candidate, terms]` pairs, where `terms` comes from `searchTermsOf`. */
 export function buildSearchIndex(entries) {
-  const byStem = new SearchableMap();
-  const byWord = new SearchableMap();
+  const byStem = new Map();
+  const spellings = new SearchableMap();
   for (const [candidate, terms] of entries) {
-    for (const word of terms.split(" ")) byWord.fetch(word, () => byStem.fetch(stem(word), () => new Set())).add(candidate);
+    for (const word of terms.split(" ")) {
+      const itsStem = spellings.fetch(word, () => stem(word));
+      byStem.set(itsStem, (byStem.get(itsStem) ?? new Set()).add(candidate));
+    }
   }
-  return { byStem, byWord };
+  return { holders: (itsStem) => byStem.get(itsStem) ?? new Set(), spellings };
 }
 
-function* exactly({ byStem }, { typed, stems, parts }) {
-  for (const each of stems) for (const candidate of byStem.get(each) ?? []) yield [candidate, typed];
+function* holdersOf(index, stems, shown) {
+  for (const each of stems) for (const candidate of index.holders(each)) yield [candidate, shown];
+}
+
+function* exactly(index, { typed, word, stems, parts }, query) {
+  // "Sala borsa" finds Salaborsa.
+  const compounds = query.flatMap((other) => [word + other.word, other.word + word]).filter((joined) => index.spellings.has(joined));
+  yield* holdersOf(index, [...stems, ...compounds.map(stem)], typed);
   if (!parts) return;
-  const [first, ...others] = parts.map((part) => byStem.get(stem(part)) ?? new Set());
+  const [first, ...others] = parts.map((part) => index.holders(stem(part)));
   for (const candidate of first) if (others.every((holders) => holders.has(candidate))) yield [candidate, typed];
 }
 
-/** One wrong letter, or two in a long word; two letters swapped; or the start of a word. */
-function* nearly({ byWord }, { word }) {
-  if (word.length < SHORTEST_GUESS - 1) return;
-  const spellings = new Map(byWord.atPrefix(word));
-  if (word.length >= SHORTEST_GUESS) {
-    for (const [near, [holders]] of byWord.fuzzyGet(word, word.length >= 8 ? 2 : 1)) spellings.set(near, holders);
-    for (let at = 1; at < word.length; at++) {
-      const swapped = word.slice(0, at - 1) + word[at] + word[at - 1] + word.slice(at + 1);
-      if (byWord.has(swapped)) spellings.set(swapped, byWord.get(swapped));
-    }
+/** One wrong letter, or two in a long word; two letters swapped; or the start of a word. "Wine" is no slip for "fine". */
+function* nearly(index, { word }) {
+  const { spellings } = index;
+  const near = word.length >= SHORTEST_START ? [...spellings.atPrefix(word).keys()] : [];
+  if (word.length >= SHORTEST_MISSPELLING && !isKnownWord(word)) {
+    const swapped = Array.from(word.slice(1), (letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
+    near.push(...spellings.fuzzyGet(word, word.length >= LONG_WORD ? 2 : 1).keys(), ...swapped.filter((each) => spellings.has(each)));
   }
-  for (const [near, holders] of spellings) for (const candidate of holders) yield [candidate, near];
+  for (const each of near) yield* holdersOf(index, stemsFor(each), each);
 }
 
 /** For each event on the day, one matched word for each of the query's words that `find` finds in it. */
 function collect(index, words, find, { day, now }) {
   const matched = new Map();
   for (const word of words) {
-    for (const [candidate, shown] of new Map(find(index, word))) {
+    for (const [candidate, shown] of new Map(find(index, word, words))) {
       if (isOnDay(candidate.schedule, day, now)) matched.set(candidate, [...(matched.get(candidate) ?? []), shown]);
     }
   }
@@ -58,7 +65,7 @@ function collect(index, words, find, { day, now }) {
 export function searchDay(index, query, choices) {
   const words = readQuery(query);
   const exact = collect(index, words, exactly, choices);
-  const matched = exact.size ? exact : collect(index, words.slice(0, MOST_GUESSED_WORDS), nearly, choices);
+  const matched = exact.size ? exact : collect(index, words, nearly, choices);
   const matchOf = (found) => (exact.size ? (found.length === words.length ? "all" : "some") : "near");
   const results = rankCandidates([...matched.keys()], { ...choices, mood: null }).map(({ candidate, rank }) => {
     const found = matched.get(candidate);

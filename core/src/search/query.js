@@ -5,6 +5,11 @@ import { fold, splitWords, stem } from "./words.js";
 const MEANINGS = new Map(SAME_MEANING.map((words) => words.map(stem)).flatMap((stems) => stems.map((each) => [each, stems])));
 const CITY_NAMES = new Set(CITIES.flatMap((city) => [fold(city.name_it), fold(city.name_en)]));
 
+/** The stems that count as finding a folded word. */
+export const stemsFor = (word) => MEANINGS.get(stem(word)) ?? [stem(word)];
+
+export const isKnownWord = (word) => MEANINGS.has(stem(word));
+
 const isFiller = ({ word }) => FILLERS.has(word) || CITY_NAMES.has(word) || /^[a-z]$/.test(word);
 
 function joinPhrases(words) {
@@ -19,5 +24,5 @@ function joinPhrases(words) {
 export function readQuery(query) {
   const words = joinPhrases(splitWords(query).map((typed) => ({ typed: typed.toLowerCase(), word: fold(typed) })));
   const telling = words.filter((each) => !isFiller(each));
-  return (telling.length ? telling : words).map((each) => ({ ...each, stems: MEANINGS.get(stem(each.word)) ?? [stem(each.word)] }));
+  return (telling.length ? telling : words).map((each) => ({ ...each, stems: stemsFor(each.word) }));
 }

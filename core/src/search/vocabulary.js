@@ -78,7 +78,7 @@ export const SAME_MEANING = [
   "degustazione tasting assaggio",
   "vino wine",
   "birra beer",
-  "aperitivo aperitif drink",
+  "aperitivo aperitif",
   "cena dinner",
   "pranzo lunch",
   "colazione breakfast",
@@ -90,7 +90,7 @@ export const SAME_MEANING = [
   "artigianato craft handmade",
   "usato secondhand",
   "sport sportivo",
-  "corsa running run",
+  "corsa running",
   "bici bicicletta bike bicycle cycling",
   "calcio football soccer",
   "meditazione meditation",
@@ -110,7 +110,7 @@ export const SAME_MEANING = [
   "sotterraneo underground",
   "colli collina hill",
   "natura nature",
-  "gratis gratuito free",
+  "gratis gratuito",
   "inglese english",
   "italiano italian",
   "francese french",
@@ -121,12 +121,18 @@ export const SAME_MEANING = [
   "pasqua easter",
 ].map((line) => line.split(" "));
 
-/** Words that, together and in any order, stand for one word above. */
+/**
+ * Words that, together and in any order, stand for one word above. It holds one way only: "free" finds "gratis", and "gratis" does
+ * not find "free jazz".
+ */
 export const PHRASES = [
   ["open air", "aperto"],
   ["aria aperta", "aperto"],
   ["stand up", "standup"],
   ["second hand", "usato"],
+  ["free", "gratis"],
+  ["drinks", "aperitivo"],
+  ["drink", "aperitivo"],
   ["ingresso libero", "gratis"],
   ["dal vivo", "live"],
 ].map(([words, meaning]) => ({ words: words.split(" "), meaning }));
