@@ -1,5 +1,5 @@
 import { addDays, candidateOf, DAYS_OFFERED, daysBetween, explainRank, italianDay } from "#core";
-import { findEvents, findSources, toEvent } from "../db/queries/events.js";
+import { findCard, findSources, toEvent } from "../db/queries/events.js";
 import { choicesOf, dayJson, searchJson } from "../discovery/lists.js";
 import { Refusal } from "../errors.js";
 import { routerFor } from "./router.js";
@@ -27,7 +27,7 @@ export function eventsRouter(context) {
     },
 
     async getEvent({ member, input }) {
-      const [row] = await db.asDiscovery(null, (tx) => findEvents(tx, [input.id]));
+      const row = await db.asDiscovery(null, (tx) => findCard(tx, input.id));
       if (!row) throw new Refusal(404, "no_event", "There is no such event.");
       const now = clock.now();
       const event = toEvent(row, member.language, { whole: true });

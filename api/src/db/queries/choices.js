@@ -1,7 +1,7 @@
 import { and, desc, eq, sql } from "drizzle-orm";
 import { italianIso } from "#core";
 import { events, profiles, savedEvents, tastePreferences } from "../schema/index.js";
-import { eventColumns, toEvent } from "./events.js";
+import { cardOf, eventColumns, toEvent } from "./events.js";
 
 const tastesOf = (userId) => sql`(select coalesce(jsonb_object_agg(key, weight), '{}') from taste_preferences where user_id = ${userId})`;
 
@@ -46,4 +46,4 @@ export const addSave = (tx, userId, eventId, now) =>
   tx.insert(savedEvents).values({ user_id: userId, event_id: eventId, saved_at: now }).onConflictDoNothing();
 
 export const removeSave = (tx, userId, eventId) =>
-  tx.delete(savedEvents).where(and(eq(savedEvents.user_id, userId), eq(savedEvents.event_id, eventId)));
+  tx.delete(savedEvents).where(and(eq(savedEvents.user_id, userId), eq(savedEvents.event_id, cardOf(eventId))));

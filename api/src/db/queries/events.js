@@ -44,6 +44,17 @@ export const findListedEvents = (tx, city, window) =>
 export const countListedEvents = (tx, window) =>
   tx.select({ city: events.city_id, count: count() }).from(events).where(listedBetween(window)).groupBy(events.city_id);
 
+/** The id of the card that stands for an event, which is its own unless it was merged into a duplicate. */
+export const cardOf = (id) => sql`card_of(${id})`;
+
+export const findCard = async (tx, id) =>
+  (
+    await tx
+      .select(eventColumns)
+      .from(events)
+      .where(eq(events.id, cardOf(id)))
+  )[0];
+
 /** Rows for `toEvent`, whatever their status. */
 export const findEvents = (tx, ids) => tx.select(eventColumns).from(events).where(inArray(events.id, ids));
 
