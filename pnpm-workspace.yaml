@@ -5,7 +5,5 @@ packages:
 
 nodeLinker: hoisted
 
-ignoredBuiltDependencies:
-  - bcrypt
-  - esbuild
-  - unrs-resolver
+# Every native module ships prebuilt, and the root's own `prepare` script is what calls pnpm.
+ignoreScripts: true
