@@ -39,6 +39,10 @@ program
   .option("--credit <text>", "the attribution that the map shows")
   .action(run("map", "buildMap"));
 
+program.command("backup <file>").description("write the whole database to a new file").action(run("backup", "backup"));
+
+program.command("restore <file>").description("load a backup into an empty database").action(run("backup", "restore"));
+
 export async function runCommand(args) {
   try {
     await program.parseAsync(args, { from: "user" });
