@@ -4,6 +4,7 @@ import react from "eslint-plugin-react";
 import hooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 import { layerRules } from "./scripts/lint/layers.js";
+import { sensorRules } from "./scripts/lint/sensors.js";
 
 export default [
   { ignores: ["**/dist/", "**/.expo/", "**/.data/", "**/coverage/"] },
@@ -41,4 +42,5 @@ export default [
   { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
   { files: ["**/test/**", "**/*.test.{js,jsx}", "e2e/**"], languageOptions: { globals: globals.jest } },
   ...layerRules,
+  ...sensorRules,
 ];
