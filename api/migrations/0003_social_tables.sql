@@ -17,6 +17,7 @@ DROP INDEX "messages_by_author";--> statement-breakpoint
 DROP INDEX "proposals_by_plan";--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "client_id" text;--> statement-breakpoint
 ALTER TABLE "plans" ADD COLUMN "last_seq" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+UPDATE "plans" SET "last_seq" = coalesce((SELECT max("seq") FROM "messages" WHERE "plan_id" = "plans"."id"), 0);--> statement-breakpoint
 ALTER TABLE "proposals" ADD COLUMN "event_id" uuid;--> statement-breakpoint
 ALTER TABLE "read_marks" ADD CONSTRAINT "read_marks_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_marks" ADD CONSTRAINT "read_marks_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -46,6 +46,8 @@ test("rows from the first migration are whole after all the later ones, in place
 
   const { version, tables } = await contentAt(old, 0);
   expect([version, Object.keys(tables).length]).toEqual([1, FIRST_ROWS.length - 1]);
+  // The next message must be numbered after those that the Plan already has.
+  tables.plans[0].last_seq = 1;
   expect(await contentAt(old, LATEST_VERSION)).toMatchObject({ version: LATEST_VERSION, tables });
   expect(await contentAt(fresh, 0)).toMatchObject({ version: LATEST_VERSION, tables });
 }, 180_000);
