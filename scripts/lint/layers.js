@@ -40,9 +40,7 @@ export const layerRules = [
       "no-restricted-imports": [
         "error",
         {
-          patterns: [
-            { regex: "^(?!\\.|(zod|dayjs|minisearch)(/|$))", message: "core does no I/O, and imports nothing that does." },
-          ],
+          patterns: [{ regex: "^(?!\\.|(zod|dayjs|minisearch)(/|$))", message: "core does no I/O, and imports nothing that does." }],
         },
       ],
       "no-restricted-globals": ["error", "fetch", "process", "console", "globalThis", "global", "WebSocket", "navigator", "localStorage"],
