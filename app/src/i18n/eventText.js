@@ -73,6 +73,12 @@ function timeFact(event, now) {
   return i18n.t(event.time_known ? "event.reason.starts" : "event.reason.day", { day, time: italianTime(schedule.startsAt) });
 }
 
+/** The Mood or category that a taste's key, such as "category:music", stands for. */
+export function tasteName(key) {
+  const [type, id] = key.split(":");
+  return localised(type === "mood" ? moodById(id) : categoryById(id));
+}
+
 /** "Why it may suit you", for core's `choices`. Null for an event that is over or called off. */
 export function reasonText(event, choices) {
   const candidate = candidateOf(event);
@@ -80,8 +86,7 @@ export function reasonText(event, choices) {
   const { kind, key } = explainRank(candidate, choices).reason;
   if (kind === "time") return timeFact(event, choices.now);
   if (kind !== "liked") return i18n.t(`event.reason.${kind}`);
-  const [type, id] = key.split(":");
-  return i18n.t("event.reason.liked", { name: localised(type === "mood" ? moodById(id) : categoryById(id)) });
+  return i18n.t("event.reason.liked", { name: tasteName(key) });
 }
 
 /** What Share sends: the title, time, venue and source link, and nothing about the user. */
