@@ -106,6 +106,8 @@ describe("an event's detail", () => {
     expect(requests.filter((url) => MAP_FILES.test(url))).toEqual([]);
 
     await seen(page, "Concerto con mappa").click();
+    // Chromium does not draw a sandboxed frame that is off the screen.
+    await page.locator("iframe").scrollIntoViewIfNeeded();
     await frameOf(page).locator(".pin").waitFor();
     expect(requests.filter((url) => MAP_FILES.test(url))).toHaveLength(2);
     expect(requests.filter((url) => !url.startsWith(product.origin))).toEqual([]);
