@@ -7,14 +7,15 @@ import { Card } from "@/components/Card";
 import { moodLook } from "@/components/moodLooks";
 import { Row, Rows } from "@/components/Rows";
 import { Text } from "@/components/Text";
+import { useListChoices } from "@/components/useListChoices";
 import { i18n, localised } from "@/i18n";
 import { capitalised } from "@/i18n/dates";
 import { reasonText } from "@/i18n/eventText";
-import { useChoices, useMood } from "@/stores/discovery";
+import { useMood } from "@/stores/discovery";
 
 export function WhyCard({ event, onExplain }) {
   const { t } = useTranslation();
-  const reason = reasonText(event, useChoices());
+  const reason = reasonText(event, useListChoices().choices);
   if (!reason) return null;
   return (
     <Card tone="notice" className="pb-1">

@@ -1,5 +1,5 @@
 import { candidateOf, categoryById, explainRank, moodById, RANK_WEIGHTS, SAVES_FOR_BONUS } from "@mood-events/core";
-import { useNavigation, useNavigationState } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,10 +10,11 @@ import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
 import { EmptyState, ErrorState, LoadingState } from "@/components/States";
 import { Text } from "@/components/Text";
+import { useListChoices } from "@/components/useListChoices";
 import { errorText, i18n, localised } from "@/i18n";
 import { dayText } from "@/i18n/dates";
 import { tasteName } from "@/i18n/eventText";
-import { pickMood, useChoices } from "@/stores/discovery";
+import { pickMood } from "@/stores/discovery";
 import { useEvent } from "@/stores/events";
 import { pointsText, Term } from "./Term";
 
@@ -49,11 +50,9 @@ function MoodChanger({ mood }) {
 function Terms({ event }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Search results are ranked with no Mood, whichever one Discover has picked.
-  const searching = useNavigationState(({ routes }) => routes.some(({ name }) => name === "Search"));
-  const choices = useChoices();
-  const mood = searching ? null : choices.mood;
-  const explained = explainRank(candidateOf(event), { ...choices, mood });
+  const { searching, choices } = useListChoices();
+  const { mood } = choices;
+  const explained = explainRank(candidateOf(event), choices);
   const { rank } = explained;
   const term = (name) => ({ name, value: rank[name], weight: RANK_WEIGHTS[name] });
   const moodReason = mood ? t("ranking.mood", { name: localised(moodById(mood)) }) : t(searching ? "ranking.searching" : "ranking.noMood");
