@@ -12,7 +12,7 @@ const config = getDefaultConfig(__dirname);
 const UNUSED = [
   // zod's messages in some fifty languages. The app shows its own.
   { from: "zod", name: /\/locales\/index\.js$/ },
-  // The gesture handler's option for gestures on a UI thread, which a browser lacks. It would put all of Reanimated in the first load.
+  // The gesture handler's option for gestures on a UI thread, which a browser lacks.
   { from: "reanimatedWrapper.js", name: /^react-native-reanimated$/, only: "web" },
 ];
 

@@ -1,1 +1,52 @@
-export default { it: {}, en: {} };
+const sample = (title, venue, description) => ({ title, venue, description });
+
+export default {
+  it: {
+    title: "Demo",
+    next: "Avanti",
+    exit: "Esci",
+    card: "Scheda {{number}} di {{total}}",
+    mood: { title: "Scegli un'atmosfera", text: "La scelta è solo tua. Qui gli eventi sono inventati e non si salva nulla." },
+    results: { title: "Guarda cosa c'è", text: "Prima gli eventi più adatti alle tue scelte. Toccane uno per aprirlo." },
+    detail: { title: "Decidi a colpo d'occhio", text: "Cosa, quando, dove e perché è nella lista." },
+    plan: { title: "Organizza con gli amici", text: "In un Piano inviti gli amici, votate le proposte e vi scrivete." },
+    meetAt: "Ci vediamo alle {{time}}",
+    you: "Tu",
+    friend: "Un'amica",
+    events: {
+      market: sample("Mercatino di fiori e dischi", "Piazza dei Tigli", "Quaranta banchi di piante e vinili usati, con un chiosco per il caffè."),
+      prints: sample("La città in cento stampe", "Galleria del Torchio", "Tre secoli di strade e tetti, incisi su rame e su legno."),
+      pasta: sample("Tagliatelle in famiglia", "Cucina di quartiere", "Grandi e piccoli tirano la sfoglia e la portano a casa."),
+      puppets: sample("Il drago raffreddato", "Teatrino della Luna", "Burattini e musica dal vivo, dai quattro anni in su."),
+      walk: sample("Portici e cortili nascosti", "Fontana Vecchia", "Tre chilometri in piano con una guida, tra portoni di solito chiusi."),
+      books: sample("Un libro e un calice", "Libreria del Ponte", "Porta un libro che ami e raccontalo al tuo tavolo."),
+      film: sample("Cinema muto al pianoforte", "Cinema Lanterna", "Tre comiche degli anni Venti, accompagnate dal vivo."),
+      jazz: sample("Trio jazz in cantina", "Cantina Blu", "Piano, contrabbasso e batteria in una sala da sessanta posti."),
+      swing: sample("Serata swing", "Balera del Canale", "Mezz'ora di passi base per tutti, poi si balla con l'orchestra."),
+    },
+  },
+  en: {
+    title: "Demo",
+    next: "Next",
+    exit: "Exit",
+    card: "Card {{number}} of {{total}}",
+    mood: { title: "Pick an atmosphere", text: "The choice is yours alone. The events here are invented, and nothing is saved." },
+    results: { title: "See what's on", text: "The events that best fit your choices come first. Tap one to open it." },
+    detail: { title: "Decide at a glance", text: "What, when, where, and why it is on the list." },
+    plan: { title: "Plan it with friends", text: "In a Plan you invite friends, vote on proposals and chat." },
+    meetAt: "Meet at {{time}}",
+    you: "You",
+    friend: "A friend",
+    events: {
+      market: sample("Flower and record market", "Piazza dei Tigli", "Forty stalls of plants and used vinyl, with a kiosk for coffee."),
+      prints: sample("The city in a hundred prints", "Galleria del Torchio", "Three centuries of streets and roofs, cut in copper and wood."),
+      pasta: sample("Tagliatelle for families", "Cucina di quartiere", "Adults and children roll out the dough and take it home."),
+      puppets: sample("The dragon with a cold", "Teatrino della Luna", "Puppets and live music, for ages four and up."),
+      walk: sample("Porticoes and hidden courtyards", "Fontana Vecchia", "Three level kilometres with a guide, through doors that are usually shut."),
+      books: sample("A book and a glass", "Libreria del Ponte", "Bring a book that you love and tell your table about it."),
+      film: sample("Silent films with piano", "Cinema Lanterna", "Three comedies from the 1920s, accompanied live."),
+      jazz: sample("Jazz trio in the cellar", "Cantina Blu", "Piano, double bass and drums in a room with sixty seats."),
+      swing: sample("Swing night", "Balera del Canale", "Half an hour of basic steps for everyone, then dancing with the band."),
+    },
+  },
+};
