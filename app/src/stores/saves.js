@@ -37,6 +37,14 @@ function update(changes) {
   useSaves.setState({ ...changes, events, ids: new Set(events.map(({ id }) => id)) });
 }
 
+let lastEdit = Promise.resolve();
+
+// The tabs of a browser share the stored queue, so each change is made to what is stored and never replaces it.
+function editStoredQueue(userId, edit) {
+  lastEdit = lastEdit.then(async () => writeStored(queueKey(userId), edit((await readStored(queueKey(userId), Queue)) ?? {})));
+  return lastEdit;
+}
+
 async function sendIntent(userId, intent) {
   const { id, title } = intent.event;
   const refusal = await api[intent.saved ? "saveEvent" : "unsaveEvent"]({ event_id: id }).then(
@@ -51,7 +59,8 @@ async function sendIntent(userId, intent) {
   // The user may have changed their mind while this was on its way, and that newer intent stays.
   const queue = Object.fromEntries(Object.entries(before.queue).filter(([, waiting]) => waiting !== intent));
   update({ confirmed, queue });
-  await Promise.all([writeStored(listKey(userId), confirmed), writeStored(queueKey(userId), queue)]);
+  const withoutSent = ({ [id]: waiting, ...others }) => (waiting?.saved === !intent.saved ? { ...others, [id]: waiting } : others);
+  await Promise.all([writeStored(listKey(userId), confirmed), editStoredQueue(userId, withoutSent)]);
 }
 
 async function sendQueue(userId) {
@@ -86,7 +95,7 @@ export async function setSaved(event, saved) {
   const intent = { saved, event: SavedEvent.parse({ ...event, saved_at: italianIso(serverNow()) }) };
   const queue = { ...useSaves.getState().queue, [event.id]: intent };
   update({ queue });
-  const written = await writeStored(queueKey(currentUserId()), queue);
+  const written = await editStoredQueue(currentUserId(), (stored) => ({ ...stored, [event.id]: intent }));
   await sendSaves();
   if (!written && unsentSaveCount() > 0) toast(errorText("storage_failed"), { tone: "error" });
 }
@@ -98,5 +107,5 @@ onSessionStart(async ({ id }) => {
 
 onSessionEnd(({ userId, expired }) => {
   useSaves.setState(EMPTY);
-  return removeStored(expired ? [listKey(userId)] : [listKey(userId), queueKey(userId)]);
+  return lastEdit.then(() => removeStored(expired ? [listKey(userId)] : [listKey(userId), queueKey(userId)]));
 });

@@ -80,3 +80,12 @@ test("a 401 keeps the queue for that user alone, and signing out clears it", asy
   await signIn(1);
   expect(savedIds()).toEqual([]);
 });
+
+test("a save that another tab queued is kept when this one saves and sends", async () => {
+  await setSaved(eventOf(1), true);
+  // This tab was opened first, and so does not know of that save.
+  useSaves.setState(useSaves.getInitialState());
+  comeOnline();
+  await setSaved(eventOf(2), true);
+  expect(Object.keys(JSON.parse(await AsyncStorage.getItem(`save-queue:${idOf(1)}`)))).toEqual([idOf(1)]);
+});
