@@ -1,5 +1,5 @@
 -- Friends. A member can read no Profile but their own, so each definer function here hands out only what its caller may know.
--- `RAISE EXCEPTION 'code'` is one of core's SOCIAL_REFUSALS.
+-- `RAISE EXCEPTION 'code'` is one of core's REFUSALS.
 CREATE FUNCTION my_friends() RETURNS SETOF uuid LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
   SELECT CASE WHEN requester_id = me() THEN addressee_id ELSE requester_id END
   FROM friendships WHERE me() IN (requester_id, addressee_id) AND status = 'accepted'

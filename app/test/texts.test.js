@@ -1,4 +1,4 @@
-import { FIELD_ERRORS, LANGUAGES } from "@mood-events/core";
+import { LANGUAGES, REFUSALS } from "@mood-events/core";
 import { errorText, FEATURE_TEXTS, i18n } from "@/i18n";
 
 const entriesOf = (texts, prefix = "") =>
@@ -9,7 +9,7 @@ test.each(Object.keys(FEATURE_TEXTS))("%s has the same texts in both languages",
   expect(keys("it").sort()).toEqual(keys("en").sort());
 });
 
-test.each(LANGUAGES)("every field error has a text of its own in %s", async (language) => {
+test.each(LANGUAGES)("every refusal has a text of its own in %s", async (language) => {
   await i18n.changeLanguage(language);
-  expect(Object.keys(FIELD_ERRORS).filter((code) => errorText(code) === errorText("unknown"))).toEqual([]);
+  expect(Object.keys(REFUSALS).filter((code) => errorText(code) === errorText("unknown"))).toEqual([]);
 });

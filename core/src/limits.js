@@ -1,10 +1,12 @@
 /** Sizes that the forms and the server both hold to. Lengths are in characters, after trimming. */
 export const LIMITS = {
+  bodyBytes: 32 * 1024,
   email: 254,
   passwordMin: 8,
   passwordMax: 200,
   codeDigits: 8,
   linkMinutes: 15,
+  pendingLinks: 3,
   nicknameMin: 3,
   nicknameMax: 20,
   queryMin: 2,
@@ -18,6 +20,7 @@ export const LIMITS = {
   planMembers: 12,
   proposal: 500,
   message: 2000,
+  peopleFound: 20,
   friends: 1000,
   plansOwned: 200,
   proposals: 50,

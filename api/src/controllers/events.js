@@ -1,15 +1,7 @@
-import { addDays, candidateOf, DAYS_OFFERED, daysBetween, explainRank, italianDay } from "#core";
+import { candidateOf, explainRank, italianDay, refusal, requireOffered } from "#core";
 import { findCard, findSources, toEvent } from "../db/queries/events.js";
 import { choicesOf, dayJson, searchJson } from "../discovery/lists.js";
-import { Refusal } from "../errors.js";
 import { routerFor } from "./router.js";
-
-function requireOffered(day, now) {
-  const today = italianDay(now);
-  const ahead = daysBetween(today, day);
-  if (ahead < 0 || ahead >= DAYS_OFFERED)
-    throw new Refusal(400, "day_out_of_range", `day must be from ${today} to ${addDays(today, DAYS_OFFERED - 1)}.`);
-}
 
 export function eventsRouter(context) {
   const { db, clock, catalogue } = context;
@@ -28,7 +20,7 @@ export function eventsRouter(context) {
 
     async getEvent({ member, input }) {
       const row = await db.asDiscovery(null, (tx) => findCard(tx, input.id));
-      if (!row) throw new Refusal(404, "no_event", "There is no such event.");
+      if (!row) throw refusal("no_event");
       const now = clock.now();
       const event = toEvent(row, member.language, { whole: true });
       return { ...event, rank: explainRank(candidateOf(event), choicesOf(member, { day: italianDay(now), ...input }, now)).rank };

@@ -1,6 +1,5 @@
-import { HOUR_MS, LIMITS } from "#core";
+import { HOUR_MS, LIMITS, refusal } from "#core";
 import { answerRequest, endFriendship, findContacts, findFriend, requestFriend } from "../db/queries/friends.js";
-import { actAs, refusal } from "../db/social-access.js";
 import { routerFor } from "./router.js";
 
 const REQUESTS = { name: "friend-request", limit: 60, windowMs: HOUR_MS };
@@ -13,11 +12,11 @@ async function checkFriendCount(tx) {
 export function friendsRouter(context) {
   const { db, spend } = context;
   return routerFor(context, {
-    listFriends: ({ member }) => actAs(db, member, findContacts),
+    listFriends: ({ member }) => db.asMember(member.id, findContacts),
 
     async requestFriend({ member, input }) {
       await spend(REQUESTS, member.id);
-      return actAs(db, member, async (tx) => {
+      return db.asMember(member.id, async (tx) => {
         const status = await requestFriend(tx, input.user_id);
         await checkFriendCount(tx);
         return { status };
@@ -25,7 +24,7 @@ export function friendsRouter(context) {
     },
 
     answerFriend: ({ member, input: { user_id, status } }) =>
-      actAs(db, member, async (tx) => {
+      db.asMember(member.id, async (tx) => {
         const answered = await answerRequest(tx, user_id, status);
         const acceptedBefore = !answered && status === "accepted" && (await findFriend(tx, user_id));
         if (!answered && !acceptedBefore) throw refusal("no_request");
@@ -33,7 +32,7 @@ export function friendsRouter(context) {
       }),
 
     async removeFriend({ member, input }) {
-      await actAs(db, member, (tx) => endFriendship(tx, member.id, input.user_id));
+      await db.asMember(member.id, (tx) => endFriendship(tx, member.id, input.user_id));
     },
   });
 }

@@ -1,6 +1,6 @@
+import { refusal } from "#core";
 import { findFriend } from "../db/queries/friends.js";
 import { answerInvite, invite, removeMember } from "../db/queries/plans.js";
-import { refusal } from "../db/social-access.js";
 import { byMember, byMemberOrInvitee, byOwner } from "./plan-access.js";
 import { routerFor } from "./router.js";
 

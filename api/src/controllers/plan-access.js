@@ -1,8 +1,7 @@
-import { MINUTE_MS } from "#core";
+import { MINUTE_MS, refusal } from "#core";
 import { findEvents } from "../db/queries/events.js";
 import { findPlans } from "../db/queries/plan-views.js";
 import { lockPlan } from "../db/queries/plans.js";
-import { actAs, refusal } from "../db/social-access.js";
 
 export const PLAN_CHANGES = { name: "plan-change", limit: 60, windowMs: MINUTE_MS };
 
@@ -15,7 +14,7 @@ const changeBy =
   ({ db, spend }, work) =>
   async ({ member, input }) => {
     await spend(PLAN_CHANGES, member.id);
-    return actAs(db, member, async (tx) => {
+    return db.asMember(member.id, async (tx) => {
       const part = await lockPlan(tx, input.id);
       if (!parts.includes(part)) throw refusal(part === "invited" ? "no_access" : "owner_only");
       return work(tx, { member, input, part });

@@ -1,6 +1,5 @@
-import { LIMITS, proposalValue } from "#core";
+import { LIMITS, proposalOfEvent, proposalValue, refusal } from "#core";
 import { castVote, countProposals, findPlanEventId, insertProposal } from "../db/queries/plans.js";
-import { refusal } from "../db/social-access.js";
 import { byMember, findPlan, requireEvent } from "./plan-access.js";
 import { routerFor } from "./router.js";
 
@@ -21,7 +20,7 @@ export function proposalsRouter(context) {
     proposeEvent: byMember(context, async (tx, { member, input }) => {
       const event = await requireEvent(tx, input.event_id);
       if (event.id === (await findPlanEventId(tx, input.id))) throw refusal("same_event");
-      return propose(tx, member, input.id, { kind: "place", value: [...event.title].slice(0, LIMITS.proposal).join(""), event_id: event.id });
+      return propose(tx, member, input.id, proposalOfEvent(event));
     }),
 
     vote: byMember(context, async (tx, { member, input }) => {

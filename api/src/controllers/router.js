@@ -1,7 +1,6 @@
 import express from "express";
-import { CALLS } from "#core";
-import { Refusal } from "../errors.js";
-import { checkInput, readBody } from "../middlewares/input.js";
+import { CALLS, checkInput, refusal } from "#core";
+import { readBody } from "../middlewares/input.js";
 import { sendData } from "../middlewares/reply.js";
 import { bearerToken } from "../middlewares/session.js";
 
@@ -16,7 +15,7 @@ export function routerFor({ authenticate }, handlers) {
     const hasBody = call.method !== "GET";
     router[call.method.toLowerCase()](call.path, hasBody ? [readBody] : [], async (req, res) => {
       const member = call.public ? null : await authenticate(bearerToken(req));
-      if (Array.isArray(req.body)) throw new Refusal(400, "bad_json", "The body is not a JSON object.");
+      if (Array.isArray(req.body)) throw refusal("bad_json");
       const input = checkInput(call.input, { ...(hasBody ? req.body : req.query), ...req.params });
       sendData(res, (await handler({ input, member, req, res })) ?? {});
     });

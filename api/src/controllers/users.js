@@ -1,7 +1,6 @@
-import { MINUTE_MS } from "#core";
+import { MINUTE_MS, refusal } from "#core";
 import { findSaves, findTastes } from "../db/queries/choices.js";
 import { findFriend, findPeople } from "../db/queries/friends.js";
-import { actAs, refusal } from "../db/social-access.js";
 import { routerFor } from "./router.js";
 
 const SEARCHES = { name: "nickname-search", limit: 60, windowMs: MINUTE_MS };
@@ -11,11 +10,11 @@ export function usersRouter(context) {
   return routerFor(context, {
     async searchUsers({ member, input }) {
       await spend(SEARCHES, member.id);
-      return { users: await actAs(db, member, (tx) => findPeople(tx, input.q.toLowerCase())) };
+      return { users: await db.asMember(member.id, (tx) => findPeople(tx, input.q.toLowerCase())) };
     },
 
     getFriend: ({ member, input }) =>
-      actAs(db, member, async (tx) => {
+      db.asMember(member.id, async (tx) => {
         const friend = await findFriend(tx, input.user_id);
         if (!friend) throw refusal("no_friend");
         return {

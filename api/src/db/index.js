@@ -31,6 +31,3 @@ export async function openDatabase({ databaseUrl, databaseDir }, migrations = MI
     asMember: (userId, work) => asRole("mood_member", userId, work),
   };
 }
-
-/** The SQLSTATE of a failed query, such as 23505 for a unique violation. */
-export const sqlState = (error) => (error.cause ?? error).code;

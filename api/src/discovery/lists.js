@@ -1,8 +1,7 @@
 // Ranked lists as JSON. The events' text is prepared once, and the order is worked out afresh for every request.
-import { italianIso, rankDay } from "#core";
+import { italianIso, pageOf, rankDay } from "#core";
 import { searchDay } from "#core/search";
 import { asciiJson } from "../ascii-json.js";
-import { pageOf } from "./cursor.js";
 
 /** The one place where a request becomes the ranker's input. */
 export const choicesOf = ({ tastes, savesByCategory }, { day, mood = null }, now) => ({ day, now, mood, tastes, savesByCategory });

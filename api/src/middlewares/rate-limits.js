@@ -1,15 +1,14 @@
 import { ipKeyGenerator, rateLimit } from "express-rate-limit";
-import { MINUTE_MS } from "#core";
+import { MINUTE_MS, refusal } from "#core";
 import { countHit } from "../db/queries/rate-limits.js";
 import { hashToken } from "../db/queries/sessions.js";
-import { Refusal } from "../errors.js";
 
 // A mobile carrier or a campus puts many people behind one address.
 const CALLS_PER_MINUTE = 3000;
 
 export function tooMany(resetsAt) {
   const retryAfter = Math.max(1, Math.ceil((resetsAt - Date.now()) / 1000));
-  return Object.assign(new Refusal(429, "rate_limited", `Too many tries. Try again in ${retryAfter} seconds.`), { retryAfter });
+  return Object.assign(refusal("rate_limited", `Too many tries. Try again in ${retryAfter} seconds.`), { retryAfter });
 }
 
 /** The caller's address, with an IPv6 network counted as one. */

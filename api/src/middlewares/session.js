@@ -1,7 +1,7 @@
+import { refusal } from "#core";
 import { announcedCache } from "../db/cache.js";
 import { findChoices } from "../db/queries/choices.js";
 import { findSession, hashToken } from "../db/queries/sessions.js";
-import { Refusal } from "../errors.js";
 
 const USERS_IN_MEMORY = 50_000;
 
@@ -28,7 +28,7 @@ export async function createAuthenticator(db) {
       const choices = session?.expires_at > Date.now() && (await choicesOf(session.user_id));
       if (choices) return { id: session.user_id, tokenHash: session.token_hash, ...choices };
     }
-    throw new Refusal(401, "signed_out", "Sign in first.");
+    throw refusal("signed_out");
   };
 }
 

@@ -1,8 +1,6 @@
-import { Id, LIMITS, MessageSend } from "#core";
+import { checkInput, Id, LIMITS, MessageSend, refusal } from "#core";
 import { findLastSeq, sendMessage } from "../db/queries/messages.js";
-import { actAs, refusal } from "../db/social-access.js";
 import { toRefusal } from "../middlewares/errors.js";
-import { checkInput } from "../middlewares/input.js";
 import { userRoom } from "./rooms.js";
 
 /** Answers one socket's `plan:join` and `message:send`. `spend` counts each against its user's rate. */
@@ -38,7 +36,7 @@ export function serveChat(socket, { db, log, authenticate }, spend) {
     // After a refused join, a send that names no Plan must not land in the one before.
     joined = undefined;
     const planId = checkInput(Id, payload);
-    const last_seq = await actAs(db, member, (tx) => findLastSeq(tx, planId));
+    const last_seq = await db.asMember(member.id, (tx) => findLastSeq(tx, planId));
     if (last_seq === undefined) throw refusal("no_access");
     joined = planId;
     return { last_seq };
@@ -47,7 +45,7 @@ export function serveChat(socket, { db, log, authenticate }, spend) {
   async function send(member, payload) {
     const input = { plan_id: joined, ...checkInput(MessageSend, payload) };
     if (!input.plan_id) throw refusal("no_plan_joined");
-    const { message, recipients } = await actAs(db, member, async (tx) => {
+    const { message, recipients } = await db.asMember(member.id, async (tx) => {
       const sent = await sendMessage(tx, input);
       if (sent.message.seq > LIMITS.messages) throw refusal("too_many_messages");
       return sent;

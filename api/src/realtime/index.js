@@ -1,8 +1,6 @@
 import { Server } from "socket.io";
-import { MINUTE_MS } from "#core";
-import { Refusal } from "../errors.js";
+import { LIMITS, MINUTE_MS, refusal } from "#core";
 import { toRefusal } from "../middlewares/errors.js";
-import { BODY_LIMIT_BYTES } from "../middlewares/input.js";
 import { addressOf } from "../middlewares/rate-limits.js";
 import { serveChat } from "./chat.js";
 import { joinCluster } from "./cluster.js";
@@ -16,7 +14,7 @@ const SOCKETS_PER_USER = 20;
 
 export async function startRealtime(context) {
   const { config, db, log, authenticate } = context;
-  const io = new Server({ serveClient: false, maxHttpBufferSize: BODY_LIMIT_BYTES, connectTimeout: 10_000 });
+  const io = new Server({ serveClient: false, maxHttpBufferSize: LIMITS.bodyBytes, connectTimeout: 10_000 });
   if (db.pool) await joinCluster(io, context);
   const stopNews = await relayNews(io, db);
   const handshakes = localLimit(config, HANDSHAKES_PER_ADDRESS);
@@ -26,7 +24,7 @@ export async function startRealtime(context) {
     await handshakes.spend(addressOf(socket.request));
     const { id, tokenHash } = await authenticate(socket.handshake.auth.token);
     if (config.rateLimits && socketsIn(io, userRoom(id)).length >= SOCKETS_PER_USER)
-      throw new Refusal(429, "rate_limited", `One person can have at most ${SOCKETS_PER_USER} connections.`);
+      throw refusal("rate_limited", `One person can have at most ${SOCKETS_PER_USER} connections.`);
     socket.data = { userId: id, tokenHash };
   }
 

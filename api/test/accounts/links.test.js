@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
-import { PENDING_LINKS, WRONG_CODES_PER_LINK } from "../../src/controllers/accounts/links.js";
+import { LIMITS } from "#core";
+import { WRONG_CODES_PER_LINK } from "../../src/controllers/accounts/links.js";
 import { otherThan, post, query, startMailingApi, tablesHolding } from "./support.js";
 
 let api;
@@ -98,9 +99,9 @@ test.each([
 
 test("asking again and again neither floods a mailbox nor kills its first link", async () => {
   const first = await api.mailTo("assediata@example.org");
-  const replies = await Promise.all(Array.from({ length: PENDING_LINKS + 2 }, () => api.visitor.try.requestLink({ email: first.to })));
+  const replies = await Promise.all(Array.from({ length: LIMITS.pendingLinks + 2 }, () => api.visitor.try.requestLink({ email: first.to })));
   expect(replies.filter(({ code }) => code === "links_pending")).toHaveLength(3);
-  expect(api.mails.filter(({ to }) => to === first.to)).toHaveLength(PENDING_LINKS);
+  expect(api.mails.filter(({ to }) => to === first.to)).toHaveLength(LIMITS.pendingLinks);
   expect((await byLink(first)).ok).toBe(true);
   expect((await api.visitor.try.requestLink({ email: first.to })).ok).toBe(true);
 });

@@ -1,6 +1,6 @@
 // The real server and the fake, behind one shape and with the same events.
-import { CALLS, Event } from "#core";
-import { createFake, FakeRefusal } from "#core/fake";
+import { CALLS, Event, Refusal } from "#core";
+import { createFake } from "#core/fake";
 import { startMailingApi } from "../accounts/support.js";
 import { clientFor } from "../support/client.js";
 import { CLOCK, listing, TODAY } from "../support/settings.js";
@@ -31,7 +31,7 @@ export async function startBackends() {
     send: (name, input, token) =>
       fake
         .transport({ call: CALLS[name], input, token })
-        .catch((error) => (error instanceof FakeRefusal ? `${error.status} ${error.code}` : Promise.reject(error))),
+        .catch((error) => (error instanceof Refusal ? `${error.status} ${error.code}` : Promise.reject(error))),
   };
   const eventId = (sourceId) => events.find(({ source_id }) => source_id === sourceId).id;
   return { server, fake: inMemory, callNames: fake.callNames, eventId, close: api.close };

@@ -3,13 +3,12 @@ import path from "node:path";
 import { jest } from "@jest/globals";
 import { sql } from "drizzle-orm";
 import { MOODS } from "#core";
-import { sqlState } from "../../src/db/index.js";
+import { NO_PRIVILEGE, sqlState } from "../../src/db/failures.js";
 import { startApi } from "../support/api.js";
 import { newProduct } from "../support/product.js";
 import { HERE, LISTINGS } from "./catalogue.js";
 
 const MARKER = "zqxmarcatore";
-const NO_PRIVILEGE = "42501";
 
 let api, anna;
 beforeAll(async () => {

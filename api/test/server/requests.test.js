@@ -34,7 +34,7 @@ test.each([
   ["cut short", '{"tastes":{', {}, 400, "bad_json"],
   ["an array", "[]", {}, 400, "bad_json"],
   ["a form", "tastes=1", { "content-type": "application/x-www-form-urlencoded" }, 400, "bad_json"],
-  ["in an unknown encoding", "{}", { "content-encoding": "lzma" }, 415, "bad_request"],
+  ["in an unknown encoding", "{}", { "content-encoding": "lzma" }, 415, "bad_encoding"],
   ["missing", undefined, {}, 400, "bad_input"],
 ])("a body that is %s is refused", async (_name, body, headers, status, code) => {
   expect(await send("PUT", "/v1/tastes", body, headers)).toEqual([status, false, code]);

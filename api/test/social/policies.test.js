@@ -1,6 +1,6 @@
 // Raw SQL under the role that requests run as, with no controller in the way.
 import { sql } from "drizzle-orm";
-import { sqlState } from "../../src/db/index.js";
+import { NO_PRIVILEGE, sqlState } from "../../src/db/failures.js";
 import { befriend, connect, planWith, startSocial } from "./support.js";
 
 const EVERYONE = ["owner", "accepted", "invited", "declined", "removed", "unrelated"];
@@ -55,7 +55,6 @@ const TABLES = {
 };
 
 const SOCIAL_TABLES = ["friendships", "plans", "plan_members", "proposals", "votes", "messages", "read_marks", "socket_io_attachments"];
-const FORBIDDEN = "42501";
 
 let api, people, ids;
 
@@ -73,7 +72,7 @@ async function attempt(kind, work) {
     });
   } catch (error) {
     if (error === undo) return result;
-    if (sqlState(error) === FORBIDDEN) return "forbidden";
+    if (sqlState(error) === NO_PRIVILEGE) return "forbidden";
     throw error.cause ?? error;
   }
 }

@@ -1,6 +1,8 @@
 // Texts by the API's error codes and core's field codes. A feature adds its own codes under `errors` in its own file.
 import { LIMITS } from "@mood-events/core";
 
+const unreadable = (text) => ({ bad_request: text, bad_json: text, bad_encoding: text, bad_cursor: text });
+
 export default {
   it: {
     unknown: "Qualcosa non ha funzionato, riprova",
@@ -8,6 +10,13 @@ export default {
     timeout: "Caricamento non riuscito, riprova",
     bad_reply: "Caricamento non riuscito, riprova",
     rate_limited: "Troppi tentativi. Aspetta un momento e riprova",
+    signed_out: "Accedi di nuovo",
+    link_expired: "Questo link è già stato usato o è scaduto. Chiedine uno nuovo",
+    links_pending: "Ti abbiamo già inviato dei link ancora validi. Aprine uno",
+    day_out_of_range: "Questo giorno non è più in elenco. Scegline un altro",
+    too_large: "Il testo è troppo lungo",
+    bad_input: "Controlla quello che hai scritto e riprova",
+    ...unreadable("Il server non ha capito la richiesta. Aggiorna l'app e riprova"),
     not_found: "Non è più disponibile",
     no_event: "Questo evento non è più disponibile",
     too_many_saves: `Puoi salvare al massimo ${LIMITS.saves} eventi`,
@@ -33,6 +42,13 @@ export default {
     timeout: "Couldn't load, retry",
     bad_reply: "Couldn't load, retry",
     rate_limited: "Too many tries. Wait a moment and try again",
+    signed_out: "Sign in again",
+    link_expired: "This link was already used or has expired. Get a new one",
+    links_pending: "We already sent you links that still work. Open one of them",
+    day_out_of_range: "This day is no longer on the list. Choose another",
+    too_large: "The text is too long",
+    bad_input: "Check what you typed and try again",
+    ...unreadable("The server didn't understand the request. Update the app and try again"),
     not_found: "This is no longer available",
     no_event: "This event is no longer available",
     too_many_saves: `You can save at most ${LIMITS.saves} events`,

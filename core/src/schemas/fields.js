@@ -9,22 +9,6 @@ import { MOOD_IDS } from "../moods.js";
 export const LANGUAGES = ["it", "en"];
 export const TASTE_KEYS = [...MOOD_IDS.map((id) => `mood:${id}`), ...CATEGORY_IDS.map((id) => `category:${id}`)];
 
-/** What each code means, for callers of the API. */
-export const FIELD_ERRORS = {
-  bad_id: "is not a valid id",
-  bad_city: `must be one of ${CITY_IDS.join(", ")}`,
-  bad_mood: `must be one of ${MOOD_IDS.join(", ")}`,
-  bad_day: "must be a real date, written YYYY-MM-DD",
-  bad_email: "is not an e-mail address",
-  bad_password: `must have ${LIMITS.passwordMin} to ${LIMITS.passwordMax} characters`,
-  bad_code: `must have ${LIMITS.codeDigits} digits`,
-  bad_nickname: `must have ${LIMITS.nicknameMin} to ${LIMITS.nicknameMax} characters from a-z, 0-9, _ and .`,
-  bad_query: `must have ${LIMITS.queryMin} to ${LIMITS.queryMax} characters`,
-  bad_title: `must have 1 to ${LIMITS.planTitle} characters`,
-  bad_proposal: `must have 1 to ${LIMITS.proposal} characters`,
-  bad_message: `must have 1 to ${LIMITS.message} characters`,
-};
-
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 

@@ -1,8 +1,7 @@
-import { LIMITS, MINUTE_MS } from "#core";
+import { LIMITS, MINUTE_MS, refusal } from "#core";
 import { createAccount, findAccount, lockAddress, updateAccount } from "../../db/queries/accounts.js";
 import { addLink, countPendingLinks, deleteLink, deleteLinksOf, findLink, tryCode } from "../../db/queries/links.js";
 import { endAllSessions, endSession, findSession, hashToken, newToken, startSession } from "../../db/queries/sessions.js";
-import { Refusal } from "../../errors.js";
 import { bearerToken } from "../../middlewares/session.js";
 import { hashCode, newCode } from "../../passwords.js";
 import { createMailer } from "../../third-parties/mail.js";
@@ -11,15 +10,13 @@ import { countTry } from "./limits.js";
 import { linkMail } from "./link-mail.js";
 import { withProfile } from "./sessions.js";
 
-// A new link leaves the earlier ones alive. So whoever meets this limit, even by a stranger's doing, has working links in their mailbox.
-export const PENDING_LINKS = 3;
 export const WRONG_CODES_PER_LINK = 5;
 
 const linkDeadline = () => Date.now() + LIMITS.linkMinutes * MINUTE_MS;
 
 async function pendingLink(tx, token) {
   const link = await findLink(tx, hashToken(token));
-  if (!link) throw new Refusal(410, "link_expired", "This link was used or has expired. Ask for a new one.");
+  if (!link) throw refusal("link_expired");
   return link;
 }
 
@@ -56,14 +53,14 @@ export function linksRouter(context) {
   return routerFor(context, {
     // It never looks for an account, so neither the reply nor its timing can tell whether there is one.
     async requestLink({ input, req }) {
-      if (!sendMail) throw new Refusal(501, "no_mail", "This server sends no mail, since it has no SMTP_URL.");
+      if (!sendMail) throw refusal("no_mail");
       await countTry(context, "requestLink", req, input.email);
       const [token, code] = [newToken(), newCode()];
       const link = { ...input, token_hash: hashToken(token), code_hash: await hashCode(input.email, code), expires_at: linkDeadline() };
       await db.asAccounts(async (tx) => {
         await lockAddress(tx, input.email);
-        if ((await countPendingLinks(tx, input.email)) >= PENDING_LINKS)
-          throw new Refusal(429, "links_pending", `${PENDING_LINKS} links to this address still work. Use one of them.`);
+        // A new link leaves the earlier ones alive. So whoever meets this limit, even by a stranger's doing, has working links in their mailbox.
+        if ((await countPendingLinks(tx, input.email)) >= LIMITS.pendingLinks) throw refusal("links_pending");
         await addLink(tx, link);
       });
       try {
@@ -71,7 +68,7 @@ export function linksRouter(context) {
       } catch (error) {
         log.error("Sending mail", error);
         await db.asAccounts((tx) => deleteLink(tx, link.token_hash));
-        throw new Refusal(502, "mail_failed", "The mail could not be sent. Check the address, or try again shortly.");
+        throw refusal("mail_failed");
       }
     },
 
@@ -100,7 +97,7 @@ export function linksRouter(context) {
         return link && enter(tx, link, req);
       });
       // Refused outside the transaction, which must keep its count of the miss.
-      if (!session) throw new Refusal(401, "wrong_code", "This code is wrong, used or expired.");
+      if (!session) throw refusal("wrong_code");
       return withProfile(db, session);
     },
   });

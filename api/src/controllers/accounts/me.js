@@ -1,13 +1,9 @@
-import { sqlState } from "../../db/index.js";
 import { deleteAccount, findNicknameHolder, findProfile, updateProfile } from "../../db/queries/accounts.js";
 import { deleteLinksOf } from "../../db/queries/links.js";
 import { endSession } from "../../db/queries/sessions.js";
-import { Refusal } from "../../errors.js";
 import { routerFor } from "../router.js";
 import { countTry } from "./limits.js";
 import { stillThere, withOwnAccount } from "./sessions.js";
-
-const UNIQUE_VIOLATION = "23505";
 
 export function meRouter(context) {
   const { db } = context;
@@ -17,11 +13,7 @@ export function meRouter(context) {
     async updateMe({ member, input, req }) {
       // A refusal tells as much as a check does.
       if (input.nickname) await countTry(context, "nickname", req, member.id);
-      return db
-        .asMember(member.id, (tx) => updateProfile(tx, member.id, input))
-        .then(stillThere, (error) => {
-          throw sqlState(error) === UNIQUE_VIOLATION ? new Refusal(409, "nickname_taken", "Someone else has this nickname.") : error;
-        });
+      return db.asMember(member.id, (tx) => updateProfile(tx, member.id, input)).then(stillThere);
     },
 
     async checkNickname({ member, input, req }) {

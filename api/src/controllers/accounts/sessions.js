@@ -1,12 +1,10 @@
+import { refusal } from "#core";
 import { findEmail, findProfile, lockAddress } from "../../db/queries/accounts.js";
 import { findSession } from "../../db/queries/sessions.js";
-import { Refusal } from "../../errors.js";
-
-const signedOut = () => new Refusal(401, "signed_out", "Sign in first.");
 
 /** Gives a Profile that was just read, which is missing where the account was deleted while the call was on its way. */
 export function stillThere(profile) {
-  if (!profile) throw signedOut();
+  if (!profile) throw refusal("signed_out");
   return profile;
 }
 
@@ -22,6 +20,6 @@ export const withOwnAccount = (db, member, work) =>
     const email = await findEmail(tx, member.id);
     await lockAddress(tx, email);
     const session = await findSession(tx, member.tokenHash);
-    if (!session) throw signedOut();
+    if (!session) throw refusal("signed_out");
     return work(tx, { email, session });
   });

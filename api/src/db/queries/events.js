@@ -1,5 +1,5 @@
 import { and, count, eq, getTableColumns, gt, inArray, isNotNull, isNull, lt, notInArray, sql } from "drizzle-orm";
-import { italianIso, LIMITS, WITHDRAWN_STATUSES } from "#core";
+import { excerpt, italianIso, WITHDRAWN_STATUSES } from "#core";
 import { events, sources } from "../schema/index.js";
 
 const { occurrence, merged_into, missed_reads, fingerprint, ...shown } = getTableColumns(events);
@@ -12,7 +12,6 @@ export const eventColumns = {
 };
 
 const isoOrNull = (instant) => (instant === null ? null : italianIso(instant));
-const excerpt = (text) => (text.length > LIMITS.excerpt ? [...text].slice(0, LIMITS.excerpt).join("") : text);
 
 /** The API's Event, for a reader of `language`. Lists carry only the start of the description; pass `whole` for all of it. */
 export function toEvent({ description_en, summaries, search_terms, ...row }, language, { whole = false } = {}) {

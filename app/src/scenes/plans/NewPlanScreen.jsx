@@ -1,4 +1,4 @@
-import { LIMITS, PlanTitle } from "@mood-events/core";
+import { firstCharacters, LIMITS, PlanTitle } from "@mood-events/core";
 import { useTranslation } from "react-i18next";
 import { offerNotifications } from "@/stores/notifications";
 import { changePlan } from "@/stores/plans";
@@ -18,7 +18,7 @@ export function NewPlanScreen({ route, navigation }) {
       {(event) => (
         <TextForm
           schema={PlanTitle}
-          initial={[...event.title].slice(0, LIMITS.planTitle).join("")}
+          initial={firstCharacters(event.title, LIMITS.planTitle)}
           label={t("plans.titleField")}
           hint={t("plans.titleHint")}
           selectTextOnFocus

@@ -1,12 +1,12 @@
 // A cursor names the last place in the order, so an event that ends or arrives between two pages shifts no other.
-import { compareRanked } from "#core";
-import { Refusal } from "../errors.js";
+import { compareRanked } from "./ranking.js";
+import { refusal } from "./refusals.js";
 
 const CURSOR = /^([\d.]+)_(-?\d+)_([0-9a-f-]{36})$/;
 
 function after(ranked, cursor) {
   const [, score, tieTime, id] = CURSOR.exec(cursor) ?? [];
-  if (!id) throw new Refusal(400, "bad_cursor", "cursor must be the next_cursor of an earlier page.");
+  if (!id) throw refusal("bad_cursor");
   const last = { rank: { score: Number(score) }, candidate: { tieTime: Number(tieTime), id } };
   return ranked.filter((each) => compareRanked(each, last) > 0);
 }
