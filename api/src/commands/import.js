@@ -5,8 +5,9 @@ import { createClock } from "../clock.js";
 import { readConfig } from "../config.js";
 import { toEvent } from "../db/queries/events.js";
 import { UserError } from "../errors.js";
-import { readBytes } from "../pipeline/read-file.js";
-import { decode, MAX_FILE_BYTES, readSource } from "../pipeline/read.js";
+import { READ_LIMITS } from "../pipeline/normalise/limits.js";
+import { readText } from "../pipeline/read-file.js";
+import { readSource } from "../pipeline/read.js";
 import { creditOf } from "../pipeline/store/credits.js";
 import { countsLine, readLines } from "../pipeline/store/report.js";
 import { SOURCE_FIELDS } from "../pipeline/store/source-fields.js";
@@ -50,7 +51,7 @@ export async function importFile(file, options) {
 
   const { events, ...read } = await withProgress(async (say) => {
     const onProgress = ({ done, total }) => say(`Read ${done} of ${total} rows`);
-    return readSource({ text: decode(await readBytes(file, MAX_FILE_BYTES)), format, city, now, baseUrl: site, onProgress });
+    return readSource({ text: await readText(file, READ_LIMITS.fileBytes), format, city, now, baseUrl: site, onProgress });
   });
 
   async function store(say) {

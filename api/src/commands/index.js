@@ -1,6 +1,7 @@
 import { Option, program } from "commander";
 import { CITY_IDS } from "#core";
 import { UserError } from "../errors.js";
+import { FORMAT_IDS } from "../pipeline/formats/index.js";
 
 /** A command's code is loaded only when it runs. */
 const run =
@@ -24,7 +25,7 @@ program
   .description("import a file as one complete read of a source")
   .addOption(city())
   .requiredOption("--source <name>", "the source's name, which event details show")
-  .addOption(new Option("--format <format>", "the file's format").choices(["bologna", "firenze", "gancio", "ics", "table"]).makeOptionMandatory())
+  .addOption(new Option("--format <format>", "the file's format").choices(FORMAT_IDS).makeOptionMandatory())
   .option("--licence <text>", "the licence of the listings")
   .option("--site <url>", "the source's web address, which Gancio's event links are built on")
   .option("--dry-run", "store nothing, and print each event as a line of JSON")

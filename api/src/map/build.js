@@ -1,7 +1,8 @@
 import fs from "node:fs";
 import path from "node:path";
-import { CITY_IDS, cityById } from "#core";
+import { cityById } from "#core";
 import { UserError } from "../errors.js";
+import { decode, readText } from "../pipeline/read-file.js";
 import { download } from "../third-parties/download.js";
 import { PACKS_DIR, packPath, writeWhole } from "./files.js";
 import { buildPack } from "./pack.js";
@@ -9,30 +10,15 @@ import { readStreets } from "./streets.js";
 
 const MB = 1024 * 1024;
 export const MAX_INPUT_BYTES = 100 * MB;
-export const MAX_PACK_BYTES = 8 * MB;
+const MAX_PACK_BYTES = 8 * MB;
 export const MAX_CREDIT_LENGTH = 120;
 
-function readFile(file) {
-  try {
-    const stats = fs.statSync(file);
-    if (!stats.isFile()) throw new UserError("it is not a file");
-    if (stats.size > MAX_INPUT_BYTES) throw new UserError(`it is larger than ${MAX_INPUT_BYTES / MB} MB`);
-    return fs.readFileSync(file, "utf8");
-  } catch (error) {
-    throw new UserError(`Cannot read ${file}: ${error.code === "ENOENT" ? "there is no such file" : error.message}.`);
-  }
-}
-
-async function readInput(from) {
-  if (!/^https?:\/\//i.test(from)) return readFile(from);
-  const { bytes } = await download(from, { maxBytes: MAX_INPUT_BYTES });
-  return bytes.toString("utf8");
-}
+const readInput = async (from) =>
+  /^https?:\/\//i.test(from) ? decode((await download(from, { maxBytes: MAX_INPUT_BYTES })).bytes) : readText(from, MAX_INPUT_BYTES);
 
 /** Builds a city's pack from a file or an address. The pack that was there stays until the new one is complete. */
 export async function buildCityPack({ from, cityId, credit, packsDir = PACKS_DIR }) {
   const city = cityById(cityId);
-  if (!city) throw new UserError(`There is no city "${cityId}". The cities are ${CITY_IDS.join(", ")}.`);
   if (credit?.length > MAX_CREDIT_LENGTH) throw new UserError(`The credit is longer than ${MAX_CREDIT_LENGTH} characters.`);
   if (!fs.existsSync(path.dirname(packsDir))) {
     throw new UserError("Street packs are bundled into the app, whose sources are not here. Run this command in a checkout of the project.");

@@ -1,8 +1,7 @@
 import { CITY_RADIUS_KM, distanceKm } from "#core";
 import { UserError } from "../errors.js";
+import { parseJson } from "../pipeline/formats/json.js";
 import { streetName } from "./names.js";
-
-export const MAX_POINTS = 2_000_000;
 
 // A little more than the city, so that a pin at its edge has streets on every side.
 const REACH_KM = CITY_RADIUS_KM + 2;
@@ -21,12 +20,7 @@ function linesOf(geometry) {
 }
 
 function featuresOf(text) {
-  let json;
-  try {
-    json = JSON.parse(text.replace(/^\uFEFF/, ""));
-  } catch (error) {
-    throw new UserError(`The streets are not valid JSON: ${error.message}`);
-  }
+  const json = parseJson(text);
   if (json?.type !== "FeatureCollection" || !Array.isArray(json.features)) throw new UserError("The streets must be a GeoJSON FeatureCollection.");
   return json.features;
 }
@@ -36,7 +30,6 @@ export function readStreets(text, city) {
   const inCity = ([lon, lat]) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && distanceKm({ lat, lon }, city) <= REACH_KM;
   const streets = [];
   const skipped = { unusable: 0, outside: 0 };
-  let points = 0;
 
   for (const feature of featuresOf(text)) {
     const highway = typeof feature?.properties?.highway === "string" ? feature.properties.highway : "";
@@ -48,8 +41,6 @@ export function readStreets(text, city) {
     const name = streetName(feature.properties);
     const kind = MAIN.test(highway) ? "main" : PATH.test(highway) ? "path" : "street";
     for (const line of lines) {
-      points += line.length;
-      if (points > MAX_POINTS) throw new UserError(`The streets have more than ${MAX_POINTS} points. Cut the file down to the city.`);
       if (line.every(inCity)) streets.push({ name, kind, line });
       else skipped.outside += 1;
     }

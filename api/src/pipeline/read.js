@@ -1,6 +1,6 @@
 // From the text of a file or a feed to Draft events, with a report of what was left out or mended.
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { CITY_IDS, cityById, DAY_MS } from "#core";
+import { cityById, DAY_MS } from "#core";
 import { UserError } from "../errors.js";
 import { FORMATS } from "./formats/index.js";
 import { storableId } from "./normalise/ids.js";
@@ -8,30 +8,12 @@ import { draftsOf } from "./normalise/index.js";
 import { READ_LIMITS } from "./normalise/limits.js";
 import { Skip, SKIP_REASONS, SOUND_SKIPS } from "./normalise/reasons.js";
 
-export { joinGancio } from "./formats/gancio.js";
-export { NOTE_KINDS, SKIP_REASONS } from "./normalise/reasons.js";
-
-export const FORMAT_IDS = Object.keys(FORMATS);
-
-export const MAX_FILE_BYTES = READ_LIMITS.fileBytes;
-
 const LONGEST_TURN_MS = 20;
 
-/** The text of a file's bytes, which must be UTF-8. */
-export function decode(bytes) {
-  try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    throw new UserError('The file is not UTF-8 text. Save it again as UTF-8 ("CSV UTF-8" in a spreadsheet).');
-  }
-}
-
-function openFile(text, format, context) {
-  if (!FORMAT_IDS.includes(format)) throw new UserError(`Unknown format "${format}". Use one of ${FORMAT_IDS.join(", ")}.`);
-  if (Buffer.byteLength(text) > MAX_FILE_BYTES) throw new UserError(`The file is larger than ${MAX_FILE_BYTES / 2 ** 20} MB.`);
+async function openFile(text, format, context) {
   if (!/\S/.test(text)) throw new UserError("The file is empty.");
   if (/^\s*<(?:!doctype|html|\?xml)/i.test(text)) throw new UserError(`The file is a web page or XML, not the ${format} format.`);
-  const file = FORMATS[format](text.replace(/^\ufeff/, ""), context);
+  const file = (await FORMATS[format]())(text, context);
   if (file.rows.length === 0) throw new UserError("The file is empty: it lists no events.");
   return file;
 }
@@ -52,7 +34,7 @@ function readRow(row, file, context) {
   const listings = attempt(() => file.listingsOf(row));
   const drafts = listings.flatMap((listing) => attempt(() => draftsOf(listing, context)));
   if (drafts.length === 0 && skips.length === 0) context.note(listings.length > 0 ? "ended" : "no_dates");
-  return { drafts, skips };
+  return { drafts, skips, isPartlySound: skips.length < listings.length };
 }
 
 /**
@@ -61,11 +43,10 @@ function readRow(row, file, context) {
  * `onProgress({done, total})` counts rows. Throws a UserError when the file as a whole cannot be read.
  */
 export async function readSource({ text, format, city, now, baseUrl, onProgress }) {
-  if (!cityById(city)) throw new UserError(`Unknown city "${city}". Use one of ${CITY_IDS.join(", ")}.`);
   const notes = {};
   const note = (kind) => void (notes[kind] = (notes[kind] ?? 0) + 1);
   const context = { city: cityById(city), now, horizon: now + READ_LIMITS.recurrenceDays * DAY_MS, baseUrl, note };
-  const file = openFile(text, format, context);
+  const file = await openFile(text, format, context);
 
   const events = new Map();
   const skipped = [];
@@ -78,7 +59,7 @@ export async function readSource({ text, format, city, now, baseUrl, onProgress 
       await nextTurn();
       turnStarted = performance.now();
     }
-    const { drafts, skips } = readRow(row, file, context);
+    const { drafts, skips, isPartlySound } = readRow(row, file, context);
     const countBefore = events.size;
     for (const draft of drafts) {
       const key = `${draft.occurrence} ${draft.source_id}`;
@@ -88,7 +69,7 @@ export async function readSource({ text, format, city, now, baseUrl, onProgress 
     if (drafts.length > 0 && events.size === countBefore) skips.push(new Skip("repeated", drafts[0].title));
     const isFaulty = skips.some(({ reason }) => !SOUND_SKIPS.includes(reason));
     if (isFaulty && row.id) brokenIds.add(storableId(row.id));
-    if (isFaulty && drafts.length === 0) faultyRows++;
+    if (isFaulty && !isPartlySound) faultyRows++;
     skipped.push(...skips.map(({ reason, detail }) => ({ row: row.row, reason, detail })));
   }
   if (faultyRows === file.rows.length) {

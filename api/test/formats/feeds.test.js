@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { addDays, DAY_MS, weekdayOf } from "#core";
 import { datesOfPeriod, parseSchedule } from "../../src/pipeline/formats/firenze-schedule.js";
-import { joinGancio } from "../../src/pipeline/read.js";
-import { clock, NOW, read } from "./reading.js";
+import { joinGancio } from "../../src/pipeline/formats/gancio.js";
+import { clock, NOW, read, startsOf } from "./reading.js";
 
 describe("firenze", () => {
   const link = "https://example.org/coro";
@@ -52,6 +52,9 @@ describe("gancio", () => {
       { source_id: "7", description: "Si mangia", lat: 44.5, ends_at: null, source_url: "https://example.org/event/cena" },
     ]);
   });
+
+  test("a time in milliseconds is the same time", async () =>
+    expect(startsOf(await read("gancio", [{ ...event, start_datetime: event.start_datetime * 1000 }]))).toEqual(["2027-05-14T21:00"]));
 
   test("an empty list is a failed read", () => expect(() => joinGancio("[]", JSON.stringify([event]))).toThrow(/empty/));
 });

@@ -1,3 +1,5 @@
+import fc from "fast-check";
+import { addDays } from "#core";
 import { clock, read, startsOf } from "./reading.js";
 
 const event = (...lines) => ["BEGIN:VEVENT", ...lines, "UID:a", "SUMMARY:Coro", "END:VEVENT"].join("\r\n");
@@ -63,3 +65,58 @@ test("a calendar with no rules speaks only up to its last date", async () =>
 
 test("a calendar that is cut short is refused", () =>
   expect(read("ics", calendar(event("DTSTART:20270503T210000")).replace("END:VCALENDAR", ""))).rejects.toThrow(/cut short/));
+
+test("an end before the start on one date is the next morning only for a night", async () => {
+  const { events, skipped } = await readCalendar(
+    event("UID:night", "DTSTART:20270503T230000", "DTEND:20270503T040000"),
+    event("UID:slip", "DTSTART:20270503T083000", "DTEND:20270503T080000"),
+    event("UID:evening", "DTSTART:20270503T210000", "DTEND:20270503T200000"),
+  );
+  expect(events.map(({ ends_at }) => clock(ends_at))).toEqual(["2027-05-04T04:00"]);
+  expect(skipped.map(({ reason }) => reason)).toEqual(["ends_before_start", "ends_before_start"]);
+});
+
+test("a faulty date of a series that has ended does not make the calendar unreadable", async () => {
+  const result = await readCalendar(
+    event("DTSTART:20260503T210000", "RRULE:FREQ=DAILY;COUNT=3", "RDATE:20260601T210000"),
+    event("RECURRENCE-ID:20260504T210000", "DTSTART:20260509T210000", "DTEND:20260504T220000"),
+  );
+  expect(result).toMatchObject({ events: [], skipped: [{ reason: "ends_before_start" }] });
+});
+
+test.each([
+  ["on no known clock", ":20270503T190000Z", "20270504T060000", ["2027-05-03T21:00", "2027-05-05T21:00"]],
+  ["on the Italian clock", ":20270503T223000Z", "20270505T003000", ["2027-05-04T00:30", "2027-05-06T00:30"]],
+  ["on the series' clock", ";TZID=Europe/London:20270503T200000", "20270504T200000", ["2027-05-03T21:00", "2027-05-05T21:00"]],
+])("an EXDATE with no zone, %s, drops its date", async (_what, start, excluded, starts) =>
+  expect(startsOf(await readCalendar(event(`DTSTART${start}`, "RRULE:FREQ=DAILY;COUNT=3", `EXDATE:${excluded}`)))).toEqual(starts),
+);
+
+test("an all-day series as Exchange writes it: UNTIL and RECURRENCE-ID are local midnights", async () => {
+  const result = await readCalendar(
+    event("DTSTART;VALUE=DATE:20270504", "RRULE:FREQ=WEEKLY;UNTIL=20270517T220000Z"),
+    event("RECURRENCE-ID;TZID=W. Europe Standard Time:20270511T000000", "DTSTART;VALUE=DATE:20270512"),
+  );
+  expect(startsOf(result)).toEqual(["2027-05-04T00:00", "2027-05-12T00:00", "2027-05-18T00:00"]);
+});
+
+test("THISANDFUTURE moves every later date, and a higher SEQUENCE replaces a lower one", async () => {
+  const result = await readCalendar(
+    event("DTSTART:20270503T210000", "RRULE:FREQ=DAILY;COUNT=3", "SEQUENCE:1"),
+    event("DTSTART:20270401T100000"),
+    event("RECURRENCE-ID;RANGE=THISANDFUTURE:20270504T210000", "DTSTART:20270504T180000"),
+  );
+  expect(startsOf(result)).toEqual(["2027-05-03T21:00", "2027-05-04T18:00", "2027-05-05T18:00"]);
+});
+
+test("a rule gives every nth day at its own hour, less those excluded, wherever the clock is", async () => {
+  const property = fc.asyncProperty(fc.nat(400), fc.integer({ min: 1, max: 20 }), fc.nat(80), async (back, interval, dropped) => {
+    const days = Array.from({ length: 500 }, (_, index) => addDays("2027-03-01", index * interval - back));
+    const listed = days.filter((day) => day >= "2027-03-01" && day < "2027-05-30");
+    const gone = listed[dropped % listed.length];
+    const stamp = (day) => `;TZID=Europe/Rome:${day.replaceAll("-", "")}T210000`;
+    const result = await readCalendar(event(`DTSTART${stamp(days[0])}`, `RRULE:FREQ=DAILY;INTERVAL=${interval}`, `EXDATE${stamp(gone)}`));
+    expect(startsOf(result)).toEqual(listed.filter((day) => day !== gone).map((day) => `${day}T21:00`));
+  });
+  await fc.assert(property, { seed: 1, numRuns: 40 });
+});

@@ -1,7 +1,7 @@
 import fc from "fast-check";
-import { addDays, italianInstant } from "#core";
+import { addDays, isDay, italianDay, italianInstant } from "#core";
 import { parseMoment } from "../../src/pipeline/formats/dates.js";
-import { decode } from "../../src/pipeline/read.js";
+import { decode } from "../../src/pipeline/read-file.js";
 import { clock, read, startsOf } from "./reading.js";
 
 const row = (fields) => ({ title: "Coro", starts_at: "2027-05-14T21:00", ...fields });
@@ -19,6 +19,15 @@ test("every spelling of a date gives the same moment", () => {
     expect(parseMoment(new Date(instant).toISOString())).toEqual({ day, instant });
   });
   fc.assert(property, { seed: 1 });
+});
+
+test("whatever is typed gives a real moment or none", () => {
+  const pieces = fc.constantFrom(..."0 1 05 14 24 31 99 2027 / - . : T Z + pm ore mag lun".split(" "), " ", "14/05/2027 ");
+  const property = fc.property(fc.string({ unit: pieces }), (text) => {
+    const moment = parseMoment(text);
+    return moment === null || (isDay(moment.day) && (!("instant" in moment) || italianDay(moment.instant) === moment.day));
+  });
+  fc.assert(property, { seed: 1, numRuns: 3000 });
 });
 
 test.each(["31/02/2027", "14/05", "2027-05-14 25:00", "14/05/2027 10:00-12:00", "46521"])("%j is not a date", (text) =>
@@ -39,7 +48,7 @@ test.each([
 
 test.each([",", ";", "\t"])("a spreadsheet with %j, a BOM, a title, empty rows and decimal commas", async (separator) => {
   const lines = [["Programma"], [], [" Title", "Starts At", "LAT", "Lon"], ["", "", "", ""], ["Coro", "14/05/2027 21:00", '"44,5"', '"11,3"'], []];
-  const { events } = await read("table", `\ufeff${lines.map((cells) => cells.join(separator)).join("\r\n")}`);
+  const { events } = await read("table", decode(Buffer.from(`\ufeff${lines.map((cells) => cells.join(separator)).join("\r\n")}`)));
   expect(events).toMatchObject([{ title: "Coro", starts_at: Date.parse("2027-05-14T19:00Z"), lat: 44.5, lon: 11.3 }]);
 });
 
@@ -56,6 +65,10 @@ test("a row with no id keeps the one that it is given when its case or descripti
   const [before, after] = await Promise.all([read("table", [row()]), read("table", [row({ title: "CORO!", description: "Nuova" })])]);
   expect(after.events[0].source_id).toBe(before.events[0].source_id);
 });
+
+test.each(["77", "77.0", "77,0"])("an id that a spreadsheet saved as %s is 77", async (id) =>
+  expect((await read("table", `id;title;starts_at\n${id};Coro;2027-05-14\n`)).events).toMatchObject([{ source_id: "77" }]),
+);
 
 test.each([
   ["", /empty/],

@@ -8,6 +8,7 @@ test.each([
   ["Note &amp;amp; Portici", "Note & Portici"],
   ["<b>Tango</b><script>alert(1)</script>\0\u00a0argentino", "Tango argentino"],
   ["<<Amleto>> per età <12 & R&B", "<<Amleto>> per età <12 & R&B"],
+  ["\u001b[1;31mTango\u001b[0m", "Tango"],
   ["LA NOTTE DEI MUSEI", "La Notte dei Musei"],
   ["FESTA ARCI CON DJ SET, XII EDIZIONE", "Festa ARCI con DJ Set, XII Edizione"],
   ["OMAGGIO A LUCIO DALLA", "Omaggio a Lucio Dalla"],

@@ -2,7 +2,7 @@ import { cityById } from "#core";
 import { UserError } from "../../src/errors.js";
 import { joinStreets } from "../../src/map/join.js";
 import { streetName } from "../../src/map/names.js";
-import { MAX_POINTS, readStreets } from "../../src/map/streets.js";
+import { readStreets } from "../../src/map/streets.js";
 import { CROSSROADS, collection, street } from "./streets.js";
 
 const read = (text) => readStreets(text, cityById("bologna"));
@@ -43,7 +43,7 @@ test("what is not a line in the city is counted, and the rest is kept", () => {
     ),
     { type: "Feature", properties: null, geometry: { type: "MultiLineString", coordinates: [LINE, LINE] } },
   );
-  const { streets, skipped } = read(`\uFEFF${text}`);
+  const { streets, skipped } = read(text);
   expect(streets).toHaveLength(2);
   expect(skipped).toEqual({ unusable: 4, outside: 1 });
 });
@@ -74,7 +74,7 @@ test.each(
       ),
       /within 22 km of Bologna/,
     ],
-    ["too many points", collection(street("A", Array(MAX_POINTS + 1).fill([0, 0]))), /more than 2000000 points/],
+    ["deep nesting", "[".repeat(100), /nested more than/],
   ].map(([what, text, message]) => ({ what, text, message })),
 )("$what is refused with the cause", ({ text, message }) => {
   expect(() => read(text)).toThrow(expect.objectContaining({ constructor: UserError, message: expect.stringMatching(message) }));

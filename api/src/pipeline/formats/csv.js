@@ -25,9 +25,12 @@ const breaksIn = (cells) => cells.reduce((count, cell) => count + (cell.includes
 function recordsOf(text, { above, delimiter }) {
   const start = above.reduce((length, line) => length + line.length + 1, 0);
   const records = [];
-  let lastLine = above.length;
+  let [lastLine, width, uneven] = [above.length, null, 0];
   const keep = (cells, { lines }) => {
     lastLine = above.length + lines;
+    // The parser builds an error for each such row, which takes twenty times as long as reading it.
+    if (cells.length !== (width ??= cells.length) && ++uneven > READ_LIMITS.unevenRows)
+      throw new UserError(`More than ${READ_LIMITS.unevenRows} rows do not have the header's ${width} cells. Line ${lastLine} has ${cells.length}.`);
     if (cells.some((cell) => cell.trim())) records.push({ line: lastLine - breaksIn(cells), cells });
     checkRowCount(records.length - 1);
     return null;

@@ -1,5 +1,5 @@
 import { UserError } from "../../errors.js";
-import { checkRowCount, READ_LIMITS } from "../normalise/limits.js";
+import { READ_LIMITS } from "../normalise/limits.js";
 
 export const looksLikeJson = (text) => /^\s*(?:\{|\[\s*(?:[[\]{"\d]|null|$))/.test(text);
 
@@ -17,23 +17,27 @@ export function listIn(data, keys, expected) {
 
 /** A list's items as `{row, fields, fault}`, counted from 1. */
 export function rowsOf(list) {
-  checkRowCount(list.length);
   return list.map((value, index) => ({ row: index + 1, fields: isObject(value) ? value : {}, fault: !isObject(value) && "not a JSON object" }));
 }
 
-// JSON.parse would build every one of a hostile file's millions of brackets before anything could refuse it.
+// JSON.parse would build every one of a hostile file's millions of values before anything could refuse it.
 function checkShape(text) {
-  const marks = /["[\]{}\\]/g;
-  let [depth, containers, inString] = [0, 0, false];
-  while (marks.test(text)) {
-    const mark = text[marks.lastIndex - 1];
-    if (mark === "\\") marks.lastIndex++;
+  const { jsonNesting, jsonContainers, jsonValues, rows } = READ_LIMITS;
+  const itemCounts = [];
+  let [containers, values, inString] = [0, 0, false];
+  for (let at = 0; at < text.length; at++) {
+    const mark = text[at];
+    if (mark === "\\") at++;
     else if (mark === '"') inString = !inString;
     else if (inString) continue;
-    else if (mark === "]" || mark === "}") depth--;
-    else if (++depth > READ_LIMITS.jsonNesting) throw new UserError(`The JSON is nested more than ${READ_LIMITS.jsonNesting} levels deep.`);
-    else if (++containers > READ_LIMITS.jsonContainers)
-      throw new UserError(`The JSON has more than ${READ_LIMITS.jsonContainers} lists and objects.`);
+    else if (mark === "]" || mark === "}") itemCounts.pop();
+    else if (mark === "[" || mark === "{") {
+      if (itemCounts.push(1) > jsonNesting) throw new UserError(`The JSON is nested more than ${jsonNesting} levels deep.`);
+      if (++containers > jsonContainers) throw new UserError(`The JSON has more than ${jsonContainers} lists and objects.`);
+    } else if (mark === "," && itemCounts.length > 0) {
+      if (++itemCounts[itemCounts.length - 1] > rows) throw new UserError(`The JSON has a list or an object of more than ${rows} items.`);
+      if (++values > jsonValues) throw new UserError(`The JSON has more than ${jsonValues} values.`);
+    }
   }
 }
 

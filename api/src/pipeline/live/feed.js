@@ -2,8 +2,9 @@
 import { addDays, italianDay, italianInstant } from "#core";
 import { UserError } from "../../errors.js";
 import { download } from "../../third-parties/download.js";
-import { readBytes } from "../read-file.js";
-import { decode, joinGancio, readSource } from "../read.js";
+import { joinGancio } from "../formats/gancio.js";
+import { decode, readText } from "../read-file.js";
+import { readSource } from "../read.js";
 
 export const FEED_LIMITS = { maxBytes: 20 * 2 ** 20, timeoutMs: 60_000 };
 
@@ -54,7 +55,7 @@ export function createFeed({ city, format, url, file, site }, limits) {
       return decode(fetched.get(address).bytes);
     }
     async function fetchText() {
-      if (file) return { text: decode(await readBytes(file, limits.maxBytes)) };
+      if (file) return { text: await readText(file, limits.maxBytes) };
       return APIS[format] ? APIS[format](url, get, italianDay(now)) : { text: await get(url) };
     }
 

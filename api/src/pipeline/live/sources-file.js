@@ -3,8 +3,8 @@ import { fileURLToPath } from "node:url";
 import { z } from "zod";
 import { CITY_IDS } from "#core";
 import { UserError } from "../../errors.js";
-import { readBytes } from "../read-file.js";
-import { FORMAT_IDS } from "../read.js";
+import { FORMAT_IDS } from "../formats/index.js";
+import { readText } from "../read-file.js";
 import { SOURCE_FIELDS, WebAddress } from "../store/source-fields.js";
 
 const DEFAULT_FILE = fileURLToPath(new URL("sources.json", import.meta.url));
@@ -32,9 +32,9 @@ const Entries = z.array(Entry, "it must be a list of sources").superRefine((entr
   }
 });
 
-function parseJson(bytes, file) {
+function parseJson(text, file) {
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(text);
   } catch (error) {
     throw new UserError(`${file} is not JSON: ${error.message}.`);
   }
@@ -42,7 +42,7 @@ function parseJson(bytes, file) {
 
 /** The entries, checked, with each `file` made absolute. Names every fault. */
 export async function readSourcesFile(file = DEFAULT_FILE) {
-  const { data, error } = Entries.safeParse(parseJson(await readBytes(file, MAX_BYTES), file));
+  const { data, error } = Entries.safeParse(parseJson(await readText(file, MAX_BYTES), file));
   const say = ({ path: [index, field], message }) =>
     `${file}${index === undefined ? "" : `, entry ${index + 1}`}: ${field ? `${field} ` : ""}${message}.`;
   if (error) throw new UserError(error.issues.map(say).join("\n"));

@@ -1,7 +1,7 @@
 // One listing, from any format, becomes one Draft for each of its dates that has not ended.
 //
 // A listing is `{id, title, description, description_en, categories, tags, hints, venue_name, address, lat, lon, online, url, status, dates}`.
-// Its text, coordinates included, is as the source wrote it, and any of it may be missing. Each date is `{occurrence, start, end, openEnded}`: see times.js.
+// Its text, coordinates included, is as the source wrote it, and any of it may be missing. Each date is `{occurrence, start, end, openEnded, endIsDated}`: see times.js.
 import { DAY_MS, italianTime } from "#core";
 import { searchTermsOf } from "#core/search";
 

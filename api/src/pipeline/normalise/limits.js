@@ -8,10 +8,12 @@ export const READ_LIMITS = {
   events: 500_000,
   jsonNesting: 32,
   jsonContainers: 2_000_000,
+  jsonValues: 10_000_000,
+  unevenRows: 25_000,
   csvColumns: 200,
   datesPerListing: 1000,
   recurrenceDays: 90,
-  ruleSeconds: 20,
+  rules: 5000,
   zones: 50,
   id: 300,
   url: 2000,
@@ -24,6 +26,10 @@ export const READ_LIMITS = {
 
 export function checkRowCount(count) {
   if (count > READ_LIMITS.rows) throw new UserError(`The file has more than ${READ_LIMITS.rows} rows.`);
+}
+
+export function checkRuleCount(count) {
+  if (count > READ_LIMITS.rules) throw new UserError(`The calendar has more than ${READ_LIMITS.rules} rules of recurrence to expand.`);
 }
 
 export function checkLineCount(text) {

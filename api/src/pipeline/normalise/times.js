@@ -13,9 +13,14 @@ export const momentKey = (moment) => (hasTime(moment) ? italianIso(moment.instan
 
 export const isOneUntimedDay = ({ start, end }) => !hasTime(start) && (!end || (!hasTime(end) && end.day === start.day));
 
-function endOf(start, end) {
+const NOON = "12:00";
+
+/** Where a program wrote the end's date, 23:00 to 04:00 on one date is still a night, but 08:30 to 08:00 is a slip. */
+const isNoNight = (start, end) => end.instant < start.instant && (italianTime(start.instant) < NOON || italianTime(end.instant) > NOON);
+
+function endOf(start, end, { endIsDated }) {
   if (!end) return null;
-  if (end.day < start.day) throw new Skip("ends_before_start", `${momentKey(start)} to ${momentKey(end)}`);
+  if (end.day < start.day || (endIsDated && isNoNight(start, end))) throw new Skip("ends_before_start", `${momentKey(start)} to ${momentKey(end)}`);
   if (!hasTime(end)) return endOfDay(end.day);
   if (!hasTime(start)) return endOfDay(end.day > start.day ? italianDay(end.instant - 1) : end.day);
   if (end.instant === start.instant) return null;
@@ -28,7 +33,7 @@ export function timesOf(date, textTime = null) {
   const { start, end } = textTime ? { start: momentOn(day, textTime.start), end: textTime.end && momentOn(day, textTime.end) } : date;
   const timeKnown = hasTime(start);
   const startsAt = start.instant ?? italianInstant(day);
-  const endsAt = endOf(start, end);
+  const endsAt = endOf(start, end, date);
   return {
     starts_at: startsAt,
     ends_at: date.openEnded ? null : endsAt,

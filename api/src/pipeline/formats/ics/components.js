@@ -4,7 +4,7 @@
 // file for one bad event, and use each UID as the key of a plain object.
 import ical from "node-ical";
 import { UserError } from "../../../errors.js";
-import { checkLineCount, checkRowCount } from "../../normalise/limits.js";
+import { checkLineCount, checkRowCount, checkRuleCount } from "../../normalise/limits.js";
 
 const DEEPEST_NESTING = 8;
 const LONGEST_LINE = 1_000_000;
@@ -54,10 +54,11 @@ function linesOf(text) {
 export function parseCalendars(text) {
   if (!/^BEGIN:VCALENDAR/im.test(text)) throw new UserError("The file is not an iCalendar: it has no BEGIN:VCALENDAR line.");
   const open = [new Component("")];
-  let count = 0;
+  let [count, rules] = [0, 0];
 
   function handleObject(written, value, _parameters, _context, _stack, line) {
     const name = written.toUpperCase();
+    if (name === "RRULE") checkRuleCount(++rules);
     if (name !== "BEGIN" && name !== "END") return open.at(-1).add(name, { value, line });
     const kind = value.trim().toUpperCase();
     // An event that was left open, or a stray END, costs nothing else.

@@ -2,7 +2,7 @@
 import { RRuleTemporal } from "rrule-temporal";
 import { DAY_MS } from "#core";
 import { UserError } from "../../../errors.js";
-import { READ_LIMITS } from "../../normalise/limits.js";
+import { checkRuleCount } from "../../normalise/limits.js";
 import { Skip } from "../../normalise/reasons.js";
 import { instantOf, parseStamp } from "./stamps.js";
 
@@ -10,6 +10,8 @@ import { instantOf, parseStamp } from "./stamps.js";
 const MOST_STEPS = new Map(Object.entries({ HOURLY: 3000, DAILY: 11_000, WEEKLY: 1600, MONTHLY: 400, YEARLY: 40 }));
 const MOST_TIMES_A_DAY = 12;
 const LONGEST_RULE = 500;
+// A real rule takes a few milliseconds of CPU, and a contrived one up to a second. Each brings its share, and all draw on one reserve.
+const [SHARE_MS, RESERVE_MS] = [15, 2000];
 const DAY_PARTS = ["BYDAY", "BYMONTHDAY", "BYYEARDAY", "BYWEEKNO"];
 
 const pairsOf = (rule) =>
@@ -47,24 +49,30 @@ function libraryRule(rule, start) {
   return { rruleString, maxIterations: Math.ceil(steps / timesADay) };
 }
 
-/** One file's `expand(rule, start, from, to)`, which gives the wall clock's readings between two others. Its rules share one allowance of time. */
+function cpuMs() {
+  const { user, system } = process.cpuUsage();
+  return (user + system) / 1000;
+}
+
+/** One file's `expand(rule, start, from, to)`, which gives the wall clock's readings between two others. */
 export function ruleExpander() {
-  let spentMs = 0;
+  let [count, reserveMs] = [0, RESERVE_MS];
   return (rule, start, from, to) => {
-    if (spentMs > READ_LIMITS.ruleSeconds * 1000)
-      throw new UserError(`The calendar's rules take more than ${READ_LIMITS.ruleSeconds} seconds to expand.`);
     if (rule.length > LONGEST_RULE) throw new Skip("bad_rule", rule);
     const isInTime = untilTest(rule, start);
     const options = libraryRule(rule, start);
     if (start.wall > to || !isInTime(from)) return [];
-    const began = performance.now();
+    // A zone's rules are expanded again for each year that is asked about.
+    checkRuleCount(++count);
+    if (reserveMs < 0) throw new UserError("The calendar's rules of recurrence take too long to expand.");
+    const began = cpuMs();
     try {
       const dates = new RRuleTemporal(options).between(new Date(from), new Date(to), true);
       return dates.map((date) => date.epochMilliseconds).filter(isInTime);
     } catch {
       throw new Skip("bad_rule", rule);
     } finally {
-      spentMs += performance.now() - began;
+      reserveMs = Math.min(RESERVE_MS, reserveMs + SHARE_MS - (cpuMs() - began));
     }
   };
 }

@@ -36,13 +36,25 @@ function endOf(start, length) {
 function dateOf(occurrence, start, length) {
   const isLikely = (wall) => isLikelyDay(wallDay(wall));
   if (!isLikely(start.wall) || !isLikely(start.wall + (length ? length.nominal + length.exact : 0))) throw new Skip("bad_date", wallDay(start.wall));
-  return { occurrence, start: momentOf(start), end: endOf(start, length) };
+  return { occurrence, start: momentOf(start), end: endOf(start, length), endIsDated: true };
 }
 
 /** How an EXDATE or a RECURRENCE-ID names a date of the series. Where only one of the two has a time, the day decides. */
 function keyOf(stamp, seriesStart) {
   if (!stamp.dateOnly && !seriesStart.dateOnly) return momentKey(momentOf(stamp));
   return !stamp.dateOnly && stamp.zone === UTC ? momentOf(stamp).day : wallDay(stamp.wall);
+}
+
+/** The keys and days that EXDATE names. A time with no zone, in a series that has one, may be on any clock: where it fits no start, its day decides. */
+function exclusionsOf(master, seriesStart, starts, zoneNamed) {
+  const keys = new Set(starts.map((stamp) => keyOf(stamp, seriesStart)));
+  const nameOf = (stamp) => {
+    const key = keyOf(stamp, seriesStart);
+    if (!stamp.floating || seriesStart.floating || keys.has(key)) return key;
+    const onSeriesClock = keyOf({ ...stamp, zone: seriesStart.zone }, seriesStart);
+    return keys.has(onSeriesClock) ? onSeriesClock : wallDay(stamp.wall);
+  };
+  return new Set(stampsIn(master, "EXDATE", zoneNamed).map(nameOf));
 }
 
 function editsOf(events, seriesStart, zoneNamed) {
@@ -79,9 +91,10 @@ function datesOfMaster(master, edits, isSeries, context) {
   const shiftOf = ({ original, start }) => lengthBetween(original, start);
   const total = (length) => Math.max(0, length ? length.nominal + length.exact : 0);
   const reach = shifts.reduce((most, edit) => Math.max(most, total(shiftOf(edit)) + total(edit.length)), total(span.length));
-  const gone = new Set(stampsIn(master, "EXDATE", context.zoneNamed).map((stamp) => keyOf(stamp, span.start)));
+  const starts = startsOf(master, span, reach, context);
+  const gone = exclusionsOf(master, span.start, starts, context.zoneNamed);
 
-  return startsOf(master, span, reach, context).flatMap((stamp) => {
+  return starts.flatMap((stamp) => {
     const [occurrence, day] = [keyOf(stamp, span.start), wallDay(stamp.wall)];
     const edit = edits.get(occurrence) ?? edits.get(day);
     if (edit) edit.met = true;

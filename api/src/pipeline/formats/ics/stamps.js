@@ -35,12 +35,13 @@ export function parseDuration(text) {
 export const lengthBetween = (start, end) =>
   start.dateOnly || end.zone === start.zone ? { nominal: end.wall - start.wall, exact: 0 } : { nominal: 0, exact: instantOf(end) - instantOf(start) };
 
-/** A property's stamps. One that is a PERIOD also has a `length`. `zoneNamed` gives the zone of a TZID, or of none. */
+/** A property's stamps. One that names no zone is `floating`, and a PERIOD has a `length`. `zoneNamed` gives the zone of a TZID, or of none. */
 export function stampsOf({ line }, zoneNamed) {
   // Outlook's zone names hold colons, quoted or not, so the value is taken from the line's end.
   const colon = /:\s?\d{4}-?\d\d-?\d\d/.exec(line)?.index ?? line.lastIndexOf(":");
   const [head, value] = [line.slice(0, colon).replaceAll('"', ""), line.slice(colon + 1).replaceAll('"', "")];
-  const zone = zoneNamed(/;(?:TZID=)+(.{1,200}?)(?:;[\w-]+=|$)/i.exec(head)?.[1]);
+  const tzid = /;(?:TZID=)+(.{1,200}?)(?:;[\w-]+=|$)/i.exec(head)?.[1];
+  const zone = zoneNamed(tzid);
   const dateOnly = /;VALUE=DATE(?:;|$)/i.test(head);
   return value
     .split(",")
@@ -49,6 +50,7 @@ export function stampsOf({ line }, zoneNamed) {
       const [from, to] = item.split("/");
       const stamp = parseStamp(from, zone, dateOnly);
       if (!stamp) throw new Skip("bad_date", line);
+      stamp.floating = !tzid && !/z/i.test(from);
       const end = to && parseStamp(to, zone);
       return to ? { ...stamp, length: end ? lengthBetween(stamp, end) : parseDuration(to) } : stamp;
     });
