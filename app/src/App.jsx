@@ -10,7 +10,6 @@ import { KeyboardProvider } from "./components/keyboard";
 import { Notices } from "./components/Notices";
 import { Navigation } from "./navigation/Navigation";
 import { runClock } from "./services/clock";
-import { watchNetwork } from "./services/network";
 import { restoreApp } from "./stores/startup";
 import { fontFiles } from "./theme/fonts";
 import { layout, swipeable } from "./theme/tokens";
@@ -20,7 +19,6 @@ export function App() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const [restored, setRestored] = useState(false);
 
-  useEffect(watchNetwork, []);
   useEffect(runClock, []);
   useEffect(() => void restoreApp().finally(() => setRestored(true)), []);
   useEffect(() => {

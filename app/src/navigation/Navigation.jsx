@@ -3,6 +3,7 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "@/components/useReducedMotion";
+import { watchNetwork } from "@/services/network";
 import { accessOf, useSession } from "@/stores/session";
 import { keepInStep } from "@/stores/startup";
 import { colors } from "@/theme/tokens";
@@ -22,6 +23,7 @@ function MemberWork() {
   // Saved events carry their summary in the profile's language, so a new language fetches them again.
   const language = useSession((session) => session.profile?.language);
   useEffect(keepInStep, [language]);
+  useEffect(watchNetwork, []);
   useEffect(() => {
     const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
