@@ -21,6 +21,8 @@ export function FriendScreen({ route, navigation }) {
   const listed = useFriends(({ data }) => data?.friends.find(({ id }) => id === userId));
   const { data: friend, error, reload } = useServerData(useCallback(() => api.getFriend({ user_id: userId }), [userId]));
   useEffect(() => link.on("friends:updated", reload), [reload]);
+  // A change made while the socket was down is told to nobody.
+  useEffect(() => link.on("connect", reload), [reload]);
   const [run, busy] = useAction();
   const name = (friend ?? listed)?.nickname;
 
