@@ -1,5 +1,5 @@
 import { button, card } from "./support/discover.js";
-import { accessViolations, screenshot, seen, setOffline, startProduct } from "./support/index.js";
+import { accessViolations, screenshot, seen, setOffline, soon, startProduct } from "./support/index.js";
 import { WEEK } from "./support/listings.js";
 
 let product;
@@ -36,6 +36,7 @@ async function everyState(page, words, check) {
     await page.getByRole("dialog").waitFor();
     await check(sheet);
     await page.keyboard.press("Escape");
+    await page.getByRole("dialog").waitFor({ state: "detached" });
   }
   await card(page, "Film della sera").click();
   await seen(page, words.why).waitFor();
@@ -51,7 +52,7 @@ test.each(["it", "en"])("in %s, axe finds nothing serious, and every control has
   const page = await product.open(await product.member({ language }));
   await everyState(page, WORDS[language], async (state) => {
     await screenshot(page, `${language}-${state}`);
-    expect([state, await accessViolations(page), await smallControls(page)]).toEqual([state, [], []]);
+    await soon(async () => [state, await accessViolations(page), await smallControls(page)]).toEqual([state, [], []]);
   });
   expect(await page.getAttribute("html", "lang")).toBe(language);
 });
@@ -61,7 +62,7 @@ test("at 320 px with text at 200%, nothing runs off the screen", async () => {
   await page.addStyleTag({ content: "html { font-size: 200% }" });
   await everyState(page, WORDS.it, async (state) => {
     await screenshot(page, `large-${state}`);
-    expect([state, await spillingText(page)]).toEqual([state, []]);
+    await soon(async () => [state, await spillingText(page)]).toEqual([state, []]);
   });
 });
 

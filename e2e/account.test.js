@@ -1,6 +1,6 @@
 import { startMailServer } from "../api/test/support/mail-server.js";
 import { listing } from "../api/test/support/settings.js";
-import { accessViolations, eventually, PASSWORD, screenshot, seen, startProduct } from "./support/index.js";
+import { eventually, expectAccessible, PASSWORD, screenshot, seen, soon, startProduct, storedKeys } from "./support/index.js";
 
 let product, mailServer;
 beforeAll(async () => {
@@ -12,7 +12,6 @@ afterAll(() => product.stop().then(mailServer.close));
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const field = (page, name) => page.getByRole("textbox", { name, exact: true });
-const stored = (page) => page.evaluate(() => Object.keys(localStorage));
 const onDiscover = (page) => seen(page, "What atmosphere do you want?").waitFor();
 
 async function submit(page, values, action) {
@@ -20,13 +19,19 @@ async function submit(page, values, action) {
   await button(page, action).click();
 }
 
-async function mailTo(email, fields) {
-  await product.call(null, "POST", "/v1/auth/link", { email, language: "en", ...fields });
+/** The mail that `action` makes the server send. */
+async function mailAfter(action) {
+  const before = mailServer.mails.length;
+  await action();
+  await soon(() => mailServer.mails).toHaveLength(before + 1);
   return mailServer.mails.at(-1);
 }
 
+const mailTo = (email) => mailAfter(() => product.call(null, "POST", "/v1/auth/link", { email, language: "en" }));
+const askForLink = (page) => mailAfter(() => button(page, "Send the link").click());
+
 async function checkLook(page, name) {
-  expect(await accessViolations(page)).toEqual([]);
+  await expectAccessible(page);
   await screenshot(page, name);
 }
 
@@ -36,7 +41,7 @@ test("Welcome changes language with the server away, and stores nothing", async 
   await checkLook(page, "welcome");
   await button(page, "Italiano").click();
   await button(page, "Prova la demo").waitFor();
-  expect(await stored(page)).toEqual([]);
+  expect(await storedKeys(page)).toEqual([]);
 });
 
 test("signing up leads through the nickname to events, and says beside each field what is wrong", async () => {
@@ -82,16 +87,15 @@ test("a wrong password or an absent server keeps what was typed, and a 401 later
   await member.call("DELETE", "/v1/me");
   await page.reload();
   await button(page, "Try the demo").waitFor();
-  await eventually(async () => expect(await stored(page)).not.toContain("session"));
+  await eventually(async () => expect(await storedKeys(page)).not.toContain("session"));
 });
 
 test("a link signs in after a tap and only once, and its token reaches no address", async () => {
   const asking = await product.open(null, { path: "/sign-up" });
   await submit(asking, { "E-mail": "link@example.org" }, "Use an e-mail link instead");
-  await button(asking, "Send the link").click();
+  const { link, token } = await askForLink(asking);
   await seen(asking, "We sent a link to link@example.org").waitFor();
   await checkLook(asking, "code");
-  const { link, token } = mailServer.mails.at(-1);
 
   const addresses = [];
   const watch = (fresh) => fresh.on("request", (request) => addresses.push(request.url().split("#")[0], request.headers().referer));
@@ -107,11 +111,11 @@ test("a link signs in after a tap and only once, and its token reaches no addres
   await seen(scanner, "This link was already used or has expired").waitFor();
   await checkLook(scanner, "link-spent");
   await button(scanner, "Get a new link").click();
-  await button(scanner, "Send the link").click();
+  const second = await askForLink(scanner);
   await seen(scanner, "Check your mail").waitFor();
-  await scanner.goto(mailServer.mails.at(-1).link);
+  await scanner.goto(second.link);
   await seen(scanner, "You are about to sign in as").waitFor();
-  expect(scanner.url()).toBe(`${product.origin}/link`);
+  await soon(() => scanner.url()).toBe(`${product.origin}/link`);
   await button(scanner, "Sign in").click();
   await field(scanner, "Nickname").waitFor();
 });
@@ -120,10 +124,10 @@ test("a forgotten password is replaced by way of the code, and the old device is
   const member = await product.member();
   const page = await product.open(null, { path: "/sign-in" });
   await submit(page, { "E-mail": member.email }, "Forgot password");
-  await button(page, "Send the link").click();
+  const { code } = await askForLink(page);
   await submit(page, { Code: "0000 0000" }, "Sign in");
   await seen(page, "This code is wrong, used or expired").waitFor();
-  await submit(page, { Code: mailServer.mails.at(-1).code }, "Sign in");
+  await submit(page, { Code: code }, "Sign in");
 
   await seen(page, "the earlier password no longer works").waitFor();
   await checkLook(page, "new-password");

@@ -1,4 +1,4 @@
-import { accessViolations, eventually, screenshot, seen, startProduct } from "./support/index.js";
+import { eventually, expectAccessible, screenshot, seen, soon, startProduct } from "./support/index.js";
 
 let product;
 beforeAll(async () => {
@@ -18,11 +18,11 @@ async function onCard(page, title) {
 
 async function checkCard(page, title, name) {
   await onCard(page, title);
-  expect(await accessViolations(page)).toEqual([]);
+  await expectAccessible(page);
   await screenshot(page, `demo-${name}`);
 }
 
-async function drag(page, from, to) {
+async function mouseDrag(page, from, to) {
   await page.mouse.move(from, 260);
   await page.mouse.down();
   await page.mouse.move(to, 260, { steps: 10 });
@@ -30,12 +30,14 @@ async function drag(page, from, to) {
 }
 
 test("a visitor completes the tour with the server away, and nothing is sent or stored", async () => {
-  const page = await product.open(null);
-  await button(page, "Try the demo").waitFor();
-  await page.waitForLoadState("networkidle");
-  const before = await stored(page);
   const requests = [];
-  page.on("request", (request) => requests.push(request.url()));
+  // The browser fetches the tab's icon when it likes.
+  const record = (request) => request.url().endsWith("/favicon.ico") || requests.push(request);
+  const page = await product.open(null, { beforeLoad: (blank) => blank.on("request", record) });
+  await button(page, "Try the demo").waitFor();
+  await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
+  const [before, loaded] = [await stored(page), requests.splice(0)];
+  expect(loaded.filter((request) => request.resourceType() === "fetch").map((request) => request.url())).toEqual([]);
   await page.route("**/*", (route) => route.abort());
 
   await button(page, "Try the demo").click();
@@ -44,32 +46,33 @@ test("a visitor completes the tour with the server away, and nothing is sent or 
   await button(page, "Next").click();
   await page.getByRole("button", { name: /^Save.*Jazz trio/ }).click();
   await checkCard(page, "See what's on", "results");
-  expect(await titles(page)).toEqual(["Jazz trio in the cellar", "Silent films with piano"]);
+  await soon(() => titles(page)).toEqual(["Jazz trio in the cellar", "Silent films with piano"]);
   await seen(page, "Silent films with piano").click();
   await seen(page, "Three comedies from the 1920s, accompanied live.").waitFor();
   await checkCard(page, "Decide at a glance", "detail");
   await button(page, "Next").click();
   const voteFor = page.getByRole("button", { name: /Meet at 20:00/ }).first();
   await voteFor.click();
-  await eventually(async () => expect(await voteFor.textContent()).toBe("2"));
+  await soon(() => voteFor.textContent()).toBe("2");
   await checkCard(page, "Plan it with friends", "plan");
   await button(page, "Exit").click();
 
   await button(page, "Try the demo").waitFor();
-  expect(requests).toEqual([]);
+  expect(requests.map((request) => request.url())).toEqual([]);
   expect(await stored(page)).toEqual(before);
 });
 
 test("swipes and dots turn the cards, the Mood changes the results, and the tour ends at sign-up", async () => {
   const page = await product.open(null, { path: "/demo" });
   await onCard(page, "Pick an atmosphere");
-  await drag(page, 320, 80);
+  await mouseDrag(page, 320, 80);
   await onCard(page, "See what's on");
-  expect(await titles(page)).toHaveLength(9);
-  await drag(page, 80, 320);
+  await soon(() => titles(page)).toHaveLength(9);
+  await mouseDrag(page, 80, 320);
+  await onCard(page, "Pick an atmosphere");
   await button(page, "Hands-on").click();
   await button(page, "Card 2 of 4").click();
-  await eventually(async () => expect(await titles(page)).toEqual(["Tagliatelle for families", "Swing night"]));
+  await soon(() => titles(page)).toEqual(["Tagliatelle for families", "Swing night"]);
   await button(page, "Card 4 of 4").click();
   await button(page, "Sign up").click();
   await page.getByRole("textbox", { name: "E-mail", exact: true }).waitFor();

@@ -1,6 +1,6 @@
 import { MOOD_THRESHOLD, MOODS } from "#core";
-import { button, card, drag, heart, listedTitles, moodChip } from "./support/discover.js";
-import { eventually, screenshot, seen, startProduct, TODAY } from "./support/index.js";
+import { button, card, caughtUp, heart, listedTitles, moodChip } from "./support/discover.js";
+import { drag, eventually, expectStored, screenshot, seen, soon, startProduct, TODAY } from "./support/index.js";
 import { WEEK } from "./support/listings.js";
 
 let product;
@@ -31,13 +31,13 @@ test("acceptance 2: each Mood lists only events that score 0.3 or more, in the s
   for (const mood of MOODS) {
     const { events } = await member.call("GET", `/v1/events?city=bologna&day=${TODAY}&mood=${mood.id}`);
     await button(page, new RegExp(`^${mood.label_en}, ${events.length} event`)).click();
-    await eventually(async () => expect(await listedTitles(page)).toEqual(events.map(({ title }) => title)));
+    await soon(() => listedTitles(page)).toEqual(events.map(({ title }) => title));
     expect(events.filter(({ moods }) => !(moods[mood.id] >= MOOD_THRESHOLD))).toEqual([]);
     listed += events.length;
   }
   expect(listed).toBeGreaterThanOrEqual(8);
   await moodChip(page, MOODS.at(-1).label_en).click();
-  await eventually(async () => expect(await listedTitles(page)).toHaveLength(8));
+  await soon(() => listedTitles(page)).toHaveLength(8);
 });
 
 test("acceptance 3: a save on the detail shows in Saved, and outlives a restart", async () => {
@@ -47,8 +47,9 @@ test("acceptance 3: a save on the detail shows in Saved, and outlives a restart"
   await page.goBack();
   await page.getByRole("tab", { name: "Saved" }).click();
   await card(page, "Film della sera").waitFor();
+  await expectStored(page, "save-queue:");
   await page.goto("/");
-  expect(await heart(page, "Film della sera").getAttribute("aria-pressed")).toBe("true");
+  await soon(() => heart(page, "Film della sera").getAttribute("aria-pressed")).toBe("true");
 });
 
 test("cards say what is known of the time, and long runs can be hidden", async () => {
@@ -65,12 +66,13 @@ test("cards say what is known of the time, and long runs can be hidden", async (
   await seen(page, "7 events").waitFor();
   expect(await listedTitles(page)).not.toContain("Mostra di fotografia");
   await moodChip(page, "Lights down").click();
-  expect(await page.getByTestId("after-midnight").count()).toBe(0);
+  await page.getByTestId("after-midnight").waitFor({ state: "detached" });
 });
 
 test("a third save does not move the list under the finger, and counts after a pull to refresh", async () => {
   const page = await discover(TALL);
-  await card(page, "Mostra di fotografia").waitFor();
+  await caughtUp(page);
+  await soon(() => listedTitles(page)).toHaveLength(8);
   const before = await listedTitles(page);
   const plays = ["Commedia degli specchi", "Monologo del faro", "Tragedia del ponte"];
   for (const title of plays) await Promise.all([page.waitForResponse(/\/v1\/saves\//), heart(page, title).click()]);
@@ -107,6 +109,7 @@ test("swiping the list moves between Moods, and swiping the header between tabs"
   expect(page.url()).toBe(`${product.origin}/`);
 
   await moodChip(page, MOODS.at(-1).label_en).click();
+  await expectMood(page, MOODS.at(-1).label_en);
   await drag(page, [350, 85], [40, 85]);
   await left();
   await expectMood(page, null);
@@ -126,13 +129,13 @@ test("the list is virtualised, and keeps its place through a visit to the detail
     expect(await card(page, "Incontro numero 126").count()).toBe(1);
     expect(await list.evaluate((scroller) => scroller.scrollTop)).toBe(3000);
   });
-  expect((await listedTitles(page)).length).toBeLessThan(45);
+  await soon(async () => (await listedTitles(page)).length).toBeLessThan(45);
   await card(page, "Incontro numero 126").click({ trial: true });
   const before = await card(page, "Incontro numero 126").boundingBox();
   await card(page, "Incontro numero 126").click();
   await seen(page, "Why it may suit you").waitFor();
   await page.goBack();
-  await eventually(async () => expect(await card(page, "Incontro numero 126").boundingBox()).toEqual(before));
+  await soon(() => card(page, "Incontro numero 126").boundingBox()).toEqual(before);
 
   await moodChip(page, "Food for thought").click();
   await seen(page, "60 events").waitFor();
@@ -159,7 +162,7 @@ test("the detail gives an honest reason, its source and the notice, and survives
   await page.evaluate(() => (window.open = (url) => (window.opened = [...(window.opened ?? []), url])));
   await page.getByRole("link", { name: "Agenda di prova" }).click();
   await button(page, "Open in Maps").click();
-  expect(await page.evaluate(() => window.opened)).toEqual([
+  await soon(() => page.evaluate(() => window.opened)).toEqual([
     "https://example.org/commedia-degli-specchi",
     expect.stringContaining("mlat=44.495&mlon=11.348"),
   ]);
@@ -190,12 +193,12 @@ test("the question folds away on a scroll, and is back for another city", async 
   });
   await button(page, "City: Bologna").click();
   await page.getByRole("radio", { name: /^Milan/ }).click();
-  await eventually(async () => expect(await moodRowTop()).toBe(open));
+  await soon(() => moodRowTop()).toBe(open);
 });
 
 test("a link to no event says so", async () => {
   const page = await product.open(await product.member(), { path: "/event/00000000-0000-4000-8000-000000000000" });
-  expect(await seen(page, "This event is no longer available").textContent()).toBeTruthy();
+  await soon(() => page.getByRole("main").innerText()).toContain("This event is no longer available");
 });
 
 test("Near me only suggests a city, a refusal changes nothing, and browsing keeps the default city", async () => {
@@ -229,13 +232,13 @@ test("Near me only suggests a city, a refusal changes nothing, and browsing keep
 test("a phone in New York reads Italian time, and the day turns at Italian midnight", async () => {
   const page = await discover({ timezoneId: "America/New_York", beforeLoad: (blank) => blank.clock.install() });
   expect(await card(page, "Film della sera").textContent()).toContain("19:00");
-  expect(await pressed(page, "Day").getAttribute("aria-label")).toBe("Today 14 May");
-  await eventually(async () => expect(await page.evaluate(() => Object.keys(localStorage).join())).toContain("2027-05-15"));
+  await soon(() => pressed(page, "Day").getAttribute("aria-label")).toBe("Today 14 May");
+  await caughtUp(page);
 
   // The server's clock cannot be moved on, so from here the phone goes by what it last heard.
   await page.route("**/v1/**", (route) => route.abort());
   await page.clock.fastForward("07:05:00");
-  await eventually(async () => expect(await pressed(page, "Day").getAttribute("aria-label")).toBe("Today 15 May"));
+  await soon(() => pressed(page, "Day").getAttribute("aria-label")).toBe("Today 15 May");
   expect(await card(page, "DJ set notturno").textContent()).toContain("00:30");
   expect(await listedTitles(page)).not.toContain("Film della sera");
 });

@@ -1,5 +1,5 @@
 import { listing } from "../api/test/support/settings.js";
-import { accessViolations, screenshot, seen, setOffline, startProduct } from "./support/index.js";
+import { expectAccessible, screenshot, seen, setOffline, soon, startProduct, storedKeys } from "./support/index.js";
 import { befriend, eventsOf, press, tab } from "./support/social.js";
 
 let product;
@@ -23,7 +23,7 @@ test("two people find each other, become friends and part, with no refresh", asy
 
   await tab(beas, "Friends, 1 new").waitFor();
   await screenshot(beas, "friends-request");
-  expect(await accessViolations(beas)).toEqual([]);
+  await expectAccessible(beas);
   await press(beas, "Accept: ada");
   await seen(adas, "Already your friend").waitFor();
   await tab(beas, "Friends").waitFor();
@@ -64,7 +64,7 @@ test("acceptance 9: a friend's saves show only once they are shared", async () =
   await sharers.getByRole("switch", { name: /my tastes/i }).click();
   await seen(friends, "Talks").waitFor();
   await screenshot(friends, "friend-profile");
-  expect(await accessViolations(friends)).toEqual([]);
+  await expectAccessible(friends);
 });
 
 test("offline, the list still reads and an answer says why it cannot be sent", async () => {
@@ -90,5 +90,5 @@ test("a session that is ended elsewhere returns an idle phone to Welcome", async
   await Promise.all([connected, seen(page, "No friends yet").waitFor()]);
   await member.call("POST", "/v1/auth/sign-out");
   await page.getByRole("button", { name: "Sign in" }).waitFor();
-  expect(await page.evaluate(() => Object.keys(localStorage).filter((key) => /^(friends|plans):/.test(key)))).toEqual([]);
+  await soon(async () => (await storedKeys(page)).filter((key) => /^(friends|plans):/.test(key))).toEqual([]);
 });

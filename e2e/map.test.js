@@ -5,7 +5,8 @@ import { readStreets } from "../api/src/map/streets.js";
 import { CROSSING, CROSSROADS } from "../api/test/map/streets.js";
 import { landRings } from "../app/scripts/map/land.mjs";
 import { pageTemplate } from "../app/scripts/map/template.mjs";
-import { TODAY, accessViolations, eventually, screenshot, seen, startProduct } from "./support/index.js";
+import { mapDrawn } from "./support/discover.js";
+import { eventually, expectAccessible, screenshot, seen, soon, startProduct, TODAY } from "./support/index.js";
 
 let product;
 beforeAll(async () => (product = await startProduct()));
@@ -56,7 +57,7 @@ describe("the map's page", () => {
       const grid = await Promise.all(offsets.map((down) => Promise.all(offsets.map((right) => isStreet(page, [tipX + right, tipY + down])))));
       expect(grid.map((row) => row.map((street) => (street ? "#" : ".")).join(""))).toEqual([".#.", "###", ".#."]);
     });
-    expect(await page.evaluate(() => window.written)).toContain("Via di Prova");
+    await soon(() => page.evaluate(() => window.written)).toContain("Via di Prova");
     expect(await page.locator(".leaflet-control-scale").innerText()).toBe("100 m");
     expect(trouble).toEqual([]);
   });
@@ -66,14 +67,14 @@ describe("the map's page", () => {
 
   test("with no pack, Naples has its gulf to the south, and a pin off the coarse coast is still on land", async () => {
     const { page, trouble } = await draw({ pin: { lat: 40.8283, lon: 14.2476 } });
-    expect(await Promise.all([10, 110, 210].map((y) => isLand(page, [180, y])))).toEqual([true, true, false]);
+    await soon(() => Promise.all([10, 110, 210].map((y) => isLand(page, [180, y])))).toEqual([true, true, false]);
     expect(trouble).toEqual([]);
   });
 
   test("a place's name stays text", async () => {
     const name = "</script><b>Sala</b>";
     const { page, trouble } = await draw({ pin: CROSSING, places: [{ name, lat: CROSSING.lat + 0.004, lon: CROSSING.lon - 0.006 }] });
-    expect(await page.locator(".place").allTextContents()).toEqual([name]);
+    await soon(() => page.locator(".place").allTextContents()).toEqual([name]);
     expect(trouble).toEqual([]);
   });
 });
@@ -99,45 +100,44 @@ describe("an event's detail", () => {
     await seen(page, "Concerto con mappa").waitFor();
     return { page, requests };
   }
-  const frameOf = (page) => page.frameLocator("iframe");
 
   test("loads its map only once it opens, from this server alone, and lets the page scroll", async () => {
     const { page, requests } = await openDiscover({ viewport: { width: 390, height: 600 } });
     expect(requests.filter((url) => MAP_FILES.test(url))).toEqual([]);
 
     await seen(page, "Concerto con mappa").click();
-    // Chromium does not draw a sandboxed frame that is off the screen.
-    await page.locator("iframe").scrollIntoViewIfNeeded();
-    await frameOf(page).locator(".pin").waitFor();
+    await mapDrawn(page);
     expect(requests.filter((url) => MAP_FILES.test(url))).toHaveLength(2);
     expect(requests.filter((url) => !url.startsWith(product.origin))).toEqual([]);
     expect(await page.locator("iframe").getAttribute("sandbox")).toBe("allow-scripts");
-    expect(await accessViolations(page)).toEqual([]);
+    await expectAccessible(page);
 
     const map = page.getByRole("img", { name: "Map with a pin on Sala di Prova" });
     await map.scrollIntoViewIfNeeded();
     await screenshot(page, "map");
     const { x, y } = await map.boundingBox();
     await page.mouse.move(x + 100, y + 100);
-    await page.mouse.wheel(0, 60);
-    await eventually(async () => expect((await map.boundingBox()).y).toBeLessThan(y));
+    await eventually(async () => {
+      await page.mouse.wheel(0, 20);
+      expect((await map.boundingBox()).y).toBeLessThan(y);
+    });
   });
 
   test("centres on the user only at a tap, and sends their position nowhere", async () => {
     const { page, requests } = await openDiscover({ geolocation: HERE, permissions: ["geolocation"] });
     await seen(page, "Concerto con mappa").click();
-    await frameOf(page).locator(".pin").waitFor();
-    expect(await frameOf(page).locator(".you").count()).toBe(0);
+    await mapDrawn(page);
+    expect(await page.frameLocator("iframe").locator(".you").count()).toBe(0);
     const steps = await page.evaluate(() => history.length);
 
     await page.getByRole("button", { name: "Centre the map on my position" }).click();
-    await frameOf(page).locator(".you").waitFor({ state: "attached" });
+    await page.frameLocator("iframe").locator(".you").waitFor({ state: "attached" });
     await screenshot(page, "map-you");
     const traces = [...requests, await page.evaluate(() => JSON.stringify(localStorage))];
     expect(traces.filter((text) => text.includes(HERE.latitude) || text.includes(HERE.longitude))).toEqual([]);
 
     await page.getByRole("button", { name: "Centre the map on the event" }).click();
-    await frameOf(page).locator(".you").waitFor({ state: "detached" });
+    await page.frameLocator("iframe").locator(".you").waitFor({ state: "detached" });
     expect(await page.evaluate(() => history.length)).toBe(steps);
   });
 
@@ -161,6 +161,6 @@ describe("an event's detail", () => {
     await page.unroute(MAP_FILES);
     await page.goBack();
     await seen(page, "Concerto con mappa").click();
-    await frameOf(page).locator(".pin").waitFor();
+    await mapDrawn(page);
   });
 });

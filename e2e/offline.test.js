@@ -1,5 +1,5 @@
-import { button, card, dayStored, heart, listedTitles, moodChip } from "./support/discover.js";
-import { eventually, seen, setOffline, startProduct } from "./support/index.js";
+import { button, card, caughtUp, heart, listedTitles, moodChip } from "./support/discover.js";
+import { eventually, expectStored, seen, setOffline, soon, startProduct } from "./support/index.js";
 import { WEEK } from "./support/listings.js";
 
 let product;
@@ -13,7 +13,7 @@ const fail = (route) => route.fulfill({ status: 500, json: { ok: false, code: "s
 
 async function withAWeekStored(member) {
   const page = await product.open(member ?? (await product.member()));
-  await dayStored(page, "bologna:2027-05-20");
+  await caughtUp(page);
   return page;
 }
 
@@ -23,7 +23,7 @@ test("acceptance 4: a save made offline shows at once, and reaches a second devi
   await setOffline(page, true);
   await seen(page, "You're offline").waitFor();
   await heart(page, "Film della sera").click();
-  expect(await heart(page, "Film della sera").getAttribute("aria-pressed")).toBe("true");
+  await soon(() => heart(page, "Film della sera").getAttribute("aria-pressed")).toBe("true");
   expect((await member.call("GET", "/v1/saves")).events).toEqual([]);
 
   await Promise.all([page.waitForResponse(/\/v1\/saves\/./), setOffline(page, false)]);
@@ -34,10 +34,10 @@ test("acceptance 4: a save made offline shows at once, and reaches a second devi
 test("offline, Moods and the next days switch, details open, and a day that is not held says so", async () => {
   const page = await withAWeekStored();
   await setOffline(page, true);
-  await eventually(async () => expect(await page.getByRole("status").allTextContents()).toContain("You're offlineUpdated just now"));
+  await soon(() => page.getByRole("status").allTextContents()).toContain("You're offlineUpdated just now");
   await button(page, "Tomorrow 15 May").click();
   await moodChip(page, "Lights down").click();
-  await eventually(async () => expect(await listedTitles(page)).toEqual(["Opera del sabato"]));
+  await soon(() => listedTitles(page)).toEqual(["Opera del sabato"]);
   await card(page, "Opera del sabato").click();
   await seen(page, "Spettacolo teatrale in due atti").waitFor();
   await page.goBack();
@@ -51,6 +51,7 @@ test("after a restart with no server the days and the queue are there, and a dam
   const page = await withAWeekStored(member);
   await page.route(SERVER, (route) => route.abort());
   await heart(page, "Film della sera").click();
+  await expectStored(page, "save-queue:");
   await page.evaluate(() =>
     localStorage.setItem(
       Object.keys(localStorage).find((key) => key.includes("2027-05-15")),
@@ -61,7 +62,7 @@ test("after a restart with no server the days and the queue are there, and a dam
 
   await seen(page, "You're offline").waitFor();
   await button(page, "Today 14 May").waitFor();
-  expect(await heart(page, "Film della sera").getAttribute("aria-pressed")).toBe("true");
+  await soon(() => heart(page, "Film della sera").getAttribute("aria-pressed")).toBe("true");
   await button(page, "Tomorrow 15 May").click();
   await seen(page, "Couldn't load, retry").waitFor();
 
@@ -77,7 +78,7 @@ test("a server error offers a retry and keeps the day and the Mood", async () =>
   await seen(page, "Couldn't load, retry").waitFor();
   await page.unroute(LISTS);
   await button(page, "Retry").click();
-  await eventually(async () => expect(await listedTitles(page)).toEqual(["Opera del sabato"]));
+  await soon(() => listedTitles(page)).toEqual(["Opera del sabato"]);
 });
 
 test("when no reply comes, the stored day stays, with its age and a retry", async () => {
@@ -96,8 +97,8 @@ test("a late reply never replaces a newer choice", async () => {
   await page.getByRole("progressbar", { name: "Loading" }).waitFor();
   await button(page, "Tomorrow 15 May").click();
   await (await held).continue();
-  await dayStored(page, "bologna:2027-05-25");
-  expect(await listedTitles(page)).toEqual(["DJ set notturno", "Opera del sabato", "Mostra di fotografia"]);
+  await expectStored(page, "bologna:2027-05-25");
+  await soon(() => listedTitles(page)).toEqual(["DJ set notturno", "Opera del sabato", "Mostra di fotografia"]);
 });
 
 test("picking a Mood and opening an event leave no trace on the device, in the history or on the wire", async () => {
@@ -106,10 +107,12 @@ test("picking a Mood and opening an event leave no trace on the device, in the h
   const history = () => page.evaluate(() => JSON.stringify([location.href, window.history.length, window.history.state, document.title]));
   const before = [await stored(), await history()];
   const calls = [];
-  page.on("request", (request) => request.url().includes("/v1/") && calls.push(request.url()));
+  // Plans and friends are fetched whenever the socket connects.
+  page.on("request", (request) => /\/v1\/(?!(plans|friends)$)/.test(request.url()) && calls.push(request.url()));
 
   await moodChip(page, "Hands-on").click();
   await moodChip(page, "Lights down").click();
+  await soon(() => listedTitles(page)).toContain("Commedia degli specchi");
   expect([await stored(), await history()]).toEqual(before);
   await card(page, "Commedia degli specchi").click();
   await seen(page, "Matches your Mood").waitFor();

@@ -1,5 +1,5 @@
 import { listing } from "../api/test/support/settings.js";
-import { accessViolations, eventually, screenshot, seen, setOffline, startProduct } from "./support/index.js";
+import { eventually, expectAccessible, screenshot, seen, setOffline, soon, startProduct } from "./support/index.js";
 import { befriend, button, eventsOf, planWith, press, tab } from "./support/social.js";
 
 const LISTINGS = [
@@ -38,7 +38,7 @@ test("acceptance 1: a new account has nothing in Saved or Plans", async () => {
   await tab(page, "Plans").click();
   await seen(page, "No Plans yet").waitFor();
   await screenshot(page, "plans-empty");
-  expect(await accessViolations(page)).toEqual([]);
+  await expectAccessible(page);
 });
 
 test("acceptance 7 and 8: only a friend is invited, and sees only the title until accepting", async () => {
@@ -85,12 +85,12 @@ test("acceptance 7 and 8: only a friend is invited, and sees only the title unti
   await say(beas, "Perfect");
   for (const page of [adas, beas]) await expectChat(page, ["At eight? <b>https://example.org/x</b>", "Perfect"]);
   await screenshot(beas, "plan-chat");
-  expect(await accessViolations(beas)).toEqual([]);
+  await expectAccessible(beas);
   await eventually(async () => expect((await bea.call("GET", `/v1/plans/${id}`)).unread).toBe(0));
   await press(adas, "Details");
   await button(adas, "For: I'll bring a blanket, 1").waitFor();
   await screenshot(adas, "plan-detail");
-  expect(await accessViolations(adas)).toEqual([]);
+  await expectAccessible(adas);
 });
 
 test("acceptance 10: a cancelled event is marked in its Plan and leaves Discover", async () => {
@@ -101,7 +101,7 @@ test("acceptance 10: a cancelled event is marked in its Plan and leaves Discover
   await product.importListings(LISTINGS.map((row) => (row.id === "coro" ? { ...row, status: "cancelled" } : row)));
   await page.getByTestId("plan-card").getByText("Cancelled").waitFor();
   await screenshot(page, "plans-list");
-  expect(await accessViolations(page)).toEqual([]);
+  await expectAccessible(page);
   await page.getByTestId("plan-card").click();
   await page.getByTestId("event-card").getByText("Cancelled").waitFor();
   await page.goto("/");
@@ -186,6 +186,8 @@ test("a removed member's Plan leaves both of their devices, which get no further
     await product.open(guest, { path: "/plans", beforeLoad }),
   ];
   await press(inChat, "Chat");
+  // "40" is Socket.IO's word that a client is connected.
+  await soon(() => frames.filter((frame) => frame.startsWith("40"))).toHaveLength(2);
   const owners = await openChat(owner, id);
   await say(owners, "before");
   await eventually(() => expect(frames.join()).toContain("before"));
@@ -204,5 +206,5 @@ test("a removed member's Plan leaves both of their devices, which get no further
   await owner.call("DELETE", `/v1/friends/${guest.id}`);
   await eventually(() => expect(frames.filter((frame) => frame.includes("friends:updated"))).toHaveLength(2));
   expect(frames.join()).not.toContain("afterwards");
-  expect(await inList.evaluate(() => JSON.stringify(localStorage))).not.toContain(id);
+  await eventually(async () => expect(await inList.evaluate(() => JSON.stringify(localStorage))).not.toContain(id));
 });

@@ -1,4 +1,4 @@
-import { button, card, heart, moodChip } from "./support/discover.js";
+import { button, card, heart, mapDrawn, moodChip } from "./support/discover.js";
 import { seen, startProduct, TODAY } from "./support/index.js";
 
 const TITLE = "Concerto con mappa";
@@ -28,7 +28,7 @@ test("a journey through the app contacts this server alone, and never sends the 
 
   await heart(page, TITLE).click();
   await card(page, TITLE).click();
-  await page.frameLocator("iframe").locator(".pin").waitFor();
+  await mapDrawn(page);
   await button(page, "Centre the map on my position").click();
   await button(page, "Centre the map on the event").waitFor();
   await page.goBack();

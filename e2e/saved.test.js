@@ -1,5 +1,5 @@
 import { listing } from "../api/test/support/settings.js";
-import { accessViolations, eventually, screenshot, seen, setOffline, startProduct, TODAY } from "./support/index.js";
+import { drag, eventually, expectAccessible, expectStored, screenshot, seen, setOffline, soon, startProduct, TODAY } from "./support/index.js";
 
 const PROGRAMME = [listing("domani", { starts_at: "2027-05-15T21:00" }), listing("stasera"), listing("incerta", { starts_at: "2027-05-16T21:00" })];
 
@@ -15,7 +15,7 @@ afterAll(() => product.stop());
 
 const list = (page) => page.getByTestId("saved-list");
 const card = (page, title) => list(page).getByTestId("event-card").filter({ hasText: title });
-const expectTitles = (page, titles) => eventually(async () => expect(await list(page).getByTestId("event-title").allTextContents()).toEqual(titles));
+const expectTitles = (page, titles) => soon(() => list(page).getByTestId("event-title").allTextContents()).toEqual(titles);
 const expectOnServer = (member, count) => eventually(async () => expect((await member.call("GET", "/v1/saves")).events).toHaveLength(count));
 
 async function openWithSaves() {
@@ -23,30 +23,22 @@ async function openWithSaves() {
   for (const id of eventIds) await member.call("PUT", `/v1/saves/${id}`);
   const page = await product.open(member, { path: "/saved" });
   await expectTitles(page, ["Serata stasera", "Serata domani", "Serata incerta"]);
+  await expectStored(page, "saves:");
   return { member, page };
 }
 
-async function swipe(page, target, distance) {
-  const { x, y, width, height } = await target.boundingBox();
-  const screen = await page.context().newCDPSession(page);
-  const touch = (type, points) => screen.send("Input.dispatchTouchEvent", { type, touchPoints: points });
-  const at = (share) => [{ x: x + width * 0.8 + distance * share, y: y + height * 0.7 }];
-  await touch("touchStart", at(0));
-  for (let step = 1; step <= 10; step++) await touch("touchMove", at(step / 10));
-  await touch("touchEnd", []);
-}
-
-test("check 1: a new account has nothing saved", async () => {
+test("acceptance 1: a new account has nothing saved", async () => {
   const page = await product.open(await product.member());
   await page.getByRole("tab", { name: "Saved" }).click();
   await seen(page, "Nothing saved yet").waitFor();
-  expect(await accessViolations(page)).toEqual([]);
+  await expectAccessible(page);
   await screenshot(page, "saved-empty");
 });
 
 test("a swipe unsaves without turning the tab, Undo brings it back, and the heart unsaves too", async () => {
   const { member, page } = await openWithSaves();
-  await swipe(page, card(page, "Serata domani"), -220);
+  const { y } = await card(page, "Serata domani").boundingBox();
+  await drag(page, [300, y + 80], [80, y + 80]);
   await expectTitles(page, ["Serata stasera", "Serata incerta"]);
   await expectOnServer(member, 2);
   expect(page.url()).toBe(`${product.origin}/saved`);
@@ -92,8 +84,9 @@ test("an event that its source cancels stays, with a badge", async () => {
   const { page } = await openWithSaves();
   await product.importListings(PROGRAMME.map((row) => (row.id === "incerta" ? { ...row, status: "cancelled" } : row)));
   await page.getByRole("tab", { name: "Settings" }).click();
+  await seen(page, "Friends see my saves").waitFor();
   await page.getByRole("tab", { name: "Saved" }).click();
   await card(page, "Serata incerta").getByText("Cancelled").waitFor();
-  expect(await accessViolations(page)).toEqual([]);
+  await expectAccessible(page);
   await screenshot(page, "saved");
 });

@@ -1,6 +1,6 @@
 import { MOODS, RANK_WEIGHTS } from "#core";
 import { button, card, listedTitles, moodChip } from "./support/discover.js";
-import { accessViolations, eventually, screenshot, seen, startProduct, TODAY } from "./support/index.js";
+import { eventually, expectAccessible, screenshot, seen, soon, startProduct, TODAY } from "./support/index.js";
 import { WEEK } from "./support/listings.js";
 
 const CAFE = "Caffè e jazz all'aperto";
@@ -22,7 +22,7 @@ afterAll(() => product.stop());
 
 const box = (page) => page.getByRole("textbox", { name: "Search in your own words" });
 const found = (page) => page.getByTestId("search-results").getByTestId("event-title").allTextContents();
-const expectFound = (page, titles) => eventually(async () => expect(await found(page)).toEqual(titles));
+const expectFound = (page, titles) => soon(() => found(page)).toEqual(titles);
 const openSearch = async () => product.open(await product.member(), { path: "/search" });
 
 async function type(page, words) {
@@ -34,8 +34,8 @@ const search = (page, words) => Promise.all([page.waitForResponse(SEARCH_CALL), 
 
 async function expectPoints(page, rank) {
   for (const [name, weight] of Object.entries({ ...RANK_WEIGHTS, score: 1 })) {
-    const shown = parseFloat(await page.getByTestId(`points-${name}`).textContent());
-    expect(Math.abs(shown - rank[name] * weight * 100)).toBeLessThan(0.051);
+    const shown = async () => parseFloat(await page.getByTestId(`points-${name}`).textContent());
+    await soon(async () => Math.abs((await shown()) - rank[name] * weight * 100)).toBeLessThan(0.051);
   }
 }
 
@@ -48,9 +48,9 @@ test("acceptance 5: results match the text, in the chosen city and day only, how
     "With all your words · 1",
     "With some of your words · 1",
   ]);
-  await seen(page, "Matched: jazz, aperto");
+  await seen(page, "Matched: jazz, aperto").waitFor();
   await screenshot(page, "search");
-  expect(await accessViolations(page)).toEqual([]);
+  await expectAccessible(page);
 
   for (const [words, titles] of [
     ["caffe", [CAFE]],
@@ -63,7 +63,7 @@ test("acceptance 5: results match the text, in the chosen city and day only, how
     await expectFound(page, titles);
   }
   await search(page, "cantnia");
-  await seen(page, "With a near spelling · 1");
+  await seen(page, "With a near spelling · 1").waitFor();
   await search(page, "jazz");
   await button(page, /^Tomorrow/).click();
   await expectFound(page, ["Jazz all'aperto bis"]);
@@ -93,7 +93,7 @@ test("a wrong length is explained, a failure keeps the words, and a late reply i
   const page = await openSearch();
   for (const words of [" a ", "a".repeat(121)]) {
     await type(page, words);
-    await seen(page, "Type 2 to 120 characters");
+    await seen(page, "Type 2 to 120 characters").waitFor();
   }
   await page.route(SEARCH_CALL, (route) => route.fulfill({ status: 500 }), { times: 1 });
   await type(page, "cantina");
@@ -121,11 +121,11 @@ test("Why this order? shows the server's numbers, under a Mood and from a search
   await moodChip(page, mood.label_en).click();
   await card(page, title).click();
   await button(page, "Why this order?").click();
-  await seen(page, "You like: Music");
+  await seen(page, "You like: Music").waitFor();
   const { events } = await member.call("GET", `/v1/events?city=bologna&day=${TODAY}&mood=${mood.id}`);
   await expectPoints(page, events.find((event) => event.title === title).rank);
   await screenshot(page, "why-this-order");
-  expect(await accessViolations(page)).toEqual([]);
+  await expectAccessible(page);
 
   for (const reason of ["No Mood is picked", "You picked"]) {
     await button(page, "Change the Mood").click();
@@ -144,12 +144,12 @@ test("a like changes the order, and the reset restores it", async () => {
   const member = await product.member();
   const page = await product.open(member);
   const expectFirst = (title) => eventually(async () => expect((await listedTitles(page))[0]).toBe(title));
-  const expectTastes = (tastes) => eventually(async () => expect(await member.call("GET", "/v1/tastes")).toEqual({ tastes }));
+  const expectTastes = (tastes) => soon(() => member.call("GET", "/v1/tastes")).toEqual({ tastes });
   await expectFirst("Quartetto in concerto");
   await page.getByRole("link", { name: "What shapes your results" }).click();
   await button(page, `Dislike: ${MOODS[0].label_en}`).waitFor();
   await screenshot(page, "tastes");
-  expect(await accessViolations(page)).toEqual([]);
+  await expectAccessible(page);
   await button(page, /^Like: Cinema/).click();
   await expectTastes({ "category:cinema": 1 });
   await page.goBack();

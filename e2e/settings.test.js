@@ -1,7 +1,7 @@
 import { startModelServer } from "../api/test/support/model-server.js";
 import { listing } from "../api/test/support/settings.js";
 import { MOODS } from "../core/src/index.js";
-import { accessViolations, eventually, screenshot, seen, setOffline, startProduct, TODAY } from "./support/index.js";
+import { eventually, expectAccessible, expectStored, screenshot, seen, setOffline, soon, startProduct, TODAY } from "./support/index.js";
 
 const DESCRIPTION =
   "Un quartetto d'archi suona nel chiostro alla luce delle candele. Il programma va dal barocco al Novecento, e tra un brano e l'altro i musicisti " +
@@ -25,7 +25,7 @@ async function openSettings(fields) {
   return { member, page: await product.open(member, { path: "/settings" }) };
 }
 
-test("check 12: switching to English changes the labels, the Moods and the model's summary", async () => {
+test("acceptance 12: switching to English changes the labels, the Moods and the model's summary", async () => {
   const member = await product.member({ language: "it" });
   await eventually(async () => expect((await member.call("GET", `/v1/events?city=bologna&day=${TODAY}`)).events[0].summary_kind).toBe("model"));
   const page = await product.open(member);
@@ -39,15 +39,15 @@ test("check 12: switching to English changes the labels, the Moods and the model
   await seen(page, "Friends see my saves").waitFor();
   await tab(page, "Discover");
   await seen(page, "What atmosphere do you want?").waitFor();
-  const text = await page.locator("body").textContent();
-  expect(MOODS.filter(({ label_en, label_it }) => !text.includes(label_en) || text.includes(label_it))).toEqual([]);
+  const untranslated = (text) => MOODS.filter(({ label_en, label_it }) => !text.includes(label_en) || text.includes(label_it));
+  await soon(async () => untranslated(await page.locator("body").textContent())).toEqual([]);
 
   await button(page, /^Serata archi/).click();
   await seen(page, "In short: Un quartetto d'archi").waitFor();
   await seen(page, "AI summary").waitFor();
   await page.reload();
   await seen(page, "Why it may suit you").waitFor();
-  expect(await page.locator("html").getAttribute("lang")).toBe("en");
+  await soon(() => page.locator("html").getAttribute("lang")).toBe("en");
 });
 
 test("the city and the three privacy switches reach the Profile, and one that cannot be sent stays as it was", async () => {
@@ -55,11 +55,11 @@ test("the city and the three privacy switches reach the Profile, and one that ca
   await button(page, "Default city").click();
   await page.getByRole("radio", { name: "Turin" }).click();
   await button(page, "Default city, Turin").waitFor();
-  expect(await accessViolations(page)).toEqual([]);
+  await expectAccessible(page);
   await screenshot(page, "settings");
   for (const name of ["Appear in nickname search", "Friends see my saves", "Friends see my tastes"]) await page.getByRole("switch", { name }).click();
   const wanted = { default_city_id: "torino", searchable: false, share_saves: true, share_tastes: true };
-  await eventually(async () => expect(await member.call("GET", "/v1/me")).toMatchObject(wanted));
+  await soon(() => member.call("GET", "/v1/me")).toMatchObject(wanted);
 
   await setOffline(page, true);
   await page.getByRole("switch", { name: "Friends see my saves", checked: true }).click();
@@ -79,6 +79,7 @@ test("notifications say when they arrive, stay off once switched off, and say wh
   const allowed = await open("granted");
   await allowed.getByRole("switch", { name, checked: true }).click();
   await allowed.getByRole("switch", { name, checked: false }).waitFor();
+  await expectStored(allowed, "notifications");
   await allowed.reload();
   await button(allowed, "Sign out").waitFor();
   expect(await allowed.getByRole("switch", { name }).isChecked()).toBe(false);
@@ -120,7 +121,7 @@ test("signing out warns of an unsent save, then leaves nothing of the user on th
   await button(page, "Sign out").click();
   await button(page, "Sign out anyway").click();
   await button(page, "Try the demo").waitFor();
-  await eventually(async () => expect(await storedFor(page, member)).toEqual([]));
+  await soon(() => storedFor(page, member)).toEqual([]);
 });
 
 test("deleting the account asks first", async () => {
@@ -138,5 +139,5 @@ test("deleting the account asks first", async () => {
   await expect(product.call(null, "POST", "/v1/auth/sign-in", { email: member.email, password: member.password })).rejects.toMatchObject({
     status: 401,
   });
-  await eventually(async () => expect(await storedFor(page, member)).toEqual([]));
+  await soon(() => storedFor(page, member)).toEqual([]);
 });

@@ -1,11 +1,10 @@
 import { execFileSync } from "node:child_process";
 import fs from "node:fs/promises";
-import { createRequire } from "node:module";
 import path from "node:path";
 import { chromium } from "playwright-core";
+import { WAIT_MS } from "./checks.js";
 
 const PHONE = { viewport: { width: 390, height: 844 }, locale: "en-GB", timezoneId: "Europe/Rome", hasTouch: true, reducedMotion: "reduce" };
-const WAIT_MS = 20_000;
 
 export function launchChromium() {
   const executablePath = process.env.CHROMIUM ?? execFileSync("sh", ["-c", "command -v chromium"], { encoding: "utf8" }).trim();
@@ -41,27 +40,15 @@ export async function screenshot(page, name) {
   await page.screenshot({ path: path.join(process.env.SCREENSHOTS, `${name}.png`) });
 }
 
-/** axe-core's serious and critical findings, one line each. */
-export async function accessViolations(page) {
-  await page.evaluate(await fs.readFile(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8"));
-  const { violations } = await page.evaluate(() => window.axe.run());
-  return violations
-    .filter(({ impact }) => ["serious", "critical"].includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-}
-
-/** Repeats `check`, which holds `expect` calls, until it passes or the wait is over. */
-export async function eventually(check) {
-  const deadline = Date.now() + WAIT_MS;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 100));
-    }
+/** One finger, from one point to another. */
+export async function drag(page, [fromX, fromY], [toX, toY]) {
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const steps = 12;
+  await touch("touchStart", { x: fromX, y: fromY });
+  for (let step = 1; step <= steps; step++) {
+    await touch("touchMove", { x: fromX + ((toX - fromX) * step) / steps, y: fromY + ((toY - fromY) * step) / steps });
   }
+  await touch("touchEnd");
+  await devtools.detach();
 }
-
-/** Screens under the one in view stay in the page, so text is looked for among what can be seen. */
-export const seen = (page, text, options) => page.getByText(text, options).filter({ visible: true }).first();

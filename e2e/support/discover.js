@@ -1,4 +1,6 @@
 // Discover, as a person uses it.
+import { expectStored } from "./checks.js";
+
 export const button = (page, name) => page.getByRole("button", { name });
 
 export const moodChip = (page, label) => button(page, new RegExp(`^${label}(, \\d+ event.?)?$`));
@@ -11,18 +13,11 @@ export const heart = (page, title) => button(page, `Save: ${title}`);
 export const listedTitles = (page) =>
   page.locator('[data-testid="event-list"] [data-testid="event-title"]:not([data-testid="after-midnight"] *)').allTextContents();
 
-/** One finger, from one point to another. */
-export async function drag(page, [fromX, fromY], [toX, toY]) {
-  const devtools = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) => devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
-  const steps = 12;
-  await touch("touchStart", { x: fromX, y: fromY });
-  for (let step = 1; step <= steps; step++) {
-    await touch("touchMove", { x: fromX + ((toX - fromX) * step) / steps, y: fromY + ((toY - fromY) * step) / steps });
-  }
-  await touch("touchEnd");
-  await devtools.detach();
-}
+/** Waits until the app has fetched all that it does at its start, of which the last day is 20 May. */
+export const caughtUp = (page) => expectStored(page, "bologna:2027-05-20", "saves:", "tastes:", "plans:", "friends:");
 
-/** Waits until the device holds a day, such as "bologna:2027-05-15". */
-export const dayStored = (page, place) => page.waitForFunction((part) => Object.keys(localStorage).some((key) => key.includes(part)), place);
+/** Waits for the detail's map. Chromium does not draw a sandboxed frame that is off the screen. */
+export async function mapDrawn(page) {
+  await page.locator("iframe").scrollIntoViewIfNeeded();
+  await page.frameLocator("iframe").locator(".pin").waitFor();
+}

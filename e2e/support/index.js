@@ -4,7 +4,8 @@ import { PASSWORD } from "../../api/test/support/client.js";
 import { newProduct } from "../../api/test/support/product.js";
 import { launchChromium, openPhone } from "./browser.js";
 
-export { accessViolations, eventually, screenshot, seen, setOffline } from "./browser.js";
+export { drag, screenshot, setOffline } from "./browser.js";
+export { accessViolations, eventually, expectAccessible, expectStored, seen, soon, storedKeys } from "./checks.js";
 
 /** A Friday, late in the afternoon. */
 export const CLOCK = "2027-05-14T17:00:00+02:00";
@@ -33,16 +34,13 @@ export async function startProduct({ clock = CLOCK, env, args, listings } = {}) 
 
   return {
     origin,
-    dataDir,
     browser,
     call,
     closePhones,
     output: () => server.stdout + server.stderr,
-    run: (...command) => installed.run(command),
 
-    /** Each imports as one complete read of its source: rows of the `table` format, or a file. */
+    /** Imports rows of the `table` format, or a file, as one complete read of its source. */
     importListings: installed.import,
-    importFile: installed.import,
 
     /** Signs up someone in Bologna who reads English, unless Profile fields say otherwise. */
     async member({ nickname = `member${++members}`, ...fields } = {}) {
