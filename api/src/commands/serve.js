@@ -1,9 +1,8 @@
 import { once } from "node:events";
-import cron from "node-cron";
-import { ITALIAN_ZONE } from "#core";
 import { createClock } from "../clock.js";
 import { readConfig } from "../config.js";
 import { deleteExpired } from "../db/queries/housekeeping.js";
+import { every } from "../every.js";
 import { createLog } from "../log.js";
 import { startServer } from "../server.js";
 import { openStorage } from "../storage.js";
@@ -16,23 +15,19 @@ export async function serve({ live = false, samples = false }) {
   const db = await openStorage(config);
   const services = { config, db, clock: createClock(config), log };
   const stops = [db.close];
-
-  function every(schedule, name, job) {
-    const task = cron.schedule(schedule, () => job().catch((error) => log.error(name, error)), { timezone: ITALIAN_ZONE, noOverlap: true });
-    stops.push(() => task.destroy());
-  }
+  const keepUp = (schedule, name, job) => stops.push(every(schedule, () => job().catch((error) => log.error(name, error))));
 
   try {
     if (samples) {
       const { topUpSamples } = await import("../pipeline/samples/index.js");
       const topUp = () => topUpSamples({ db, now: services.clock.now() });
       await topUp();
-      every("1 * * * *", "Adding sample events", topUp);
+      keepUp("1 * * * *", "Adding sample events", topUp);
     }
     if (!config.databaseUrl) stops.push(receiveTasks(services));
     const server = await startServer(services);
     stops.push(server.close);
-    every("17 * * * *", "Housekeeping", () => db.asAccounts(deleteExpired).then(db.vacuum));
+    keepUp("17 * * * *", "Housekeeping", () => db.asAccounts(deleteExpired).then(db.vacuum));
     if (live) stops.push((await (await import("../pipeline/live/index.js")).startLiveFeeds(services)).stop);
     if (config.summaryUrl) stops.push((await (await import("../pipeline/summarise/background.js")).startModelSummaries(services)).stop);
 

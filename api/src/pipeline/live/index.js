@@ -1,5 +1,5 @@
-import cron from "node-cron";
-import { HOUR_MS, ITALIAN_ZONE } from "#core";
+import { HOUR_MS } from "#core";
+import { every } from "../../every.js";
 import { createRounds } from "./rounds.js";
 import { readSourcesFile } from "./sources-file.js";
 
@@ -15,12 +15,12 @@ export async function startLiveFeeds({ config, db, clock, log }) {
 
   queue(0);
   // Every process keeps this schedule. One whose clock is late finds the feeds just read, and leaves them.
-  const task = cron.schedule(EVERY_THREE_HOURS, () => queue(HOUR_MS), { timezone: ITALIAN_ZONE, noOverlap: true });
+  const endSchedule = every(EVERY_THREE_HOURS, () => queue(HOUR_MS));
 
   return {
     async stop() {
       stopping.abort();
-      await task.destroy();
+      await endSchedule();
       await running;
     },
   };
