@@ -1,8 +1,12 @@
 // Fits the tag weights of one Mood to graded examples, by gradient descent from its priors.
 import { audienceFactor, CEILING, scoreMood } from "../../api/src/pipeline/tag/score.js";
 
-/** The score that each grade should get. */
-const TARGETS = [0, 0.4, 0.92];
+/** The range that each grade's score should lie in. An arguable event may be listed or not, so the priors decide that. */
+const TARGETS = [
+  [0, 0.1],
+  [0.1, 0.6],
+  [0.9, 1],
+];
 
 /** A prior counts as this many examples, so a rare tag keeps its prior and a common one follows the data. */
 const PRIOR_EXAMPLES = 25;
@@ -20,10 +24,12 @@ export function fitMood(mood, prior, examples) {
     for (const { strengths, grades } of examples) {
       const score = scoreMood(mood, strengths, weights);
       const headroom = CEILING * audienceFactor(mood, strengths) - score;
+      const [least, most] = TARGETS[grades[mood] ?? 0];
+      const error = score - Math.min(most, Math.max(least, score));
       for (const [tag, strength] of strengths) {
         if (!(tag in prior)) continue;
         const effect = (headroom * strength) / (1 - strength * weights[tag]);
-        slope[tag] += (score - TARGETS[grades[mood] ?? 0]) * effect;
+        slope[tag] += error * effect;
         support[tag] += effect;
       }
     }

@@ -9,7 +9,7 @@ import { placeOf } from "../../api/src/pipeline/venues/index.js";
 const LABELLED = z.array(
   z.object({
     grades: z.partialRecord(z.enum(MOOD_IDS), z.literal([0, 1, 2])),
-    listing: z.looseObject({ title: z.string(), start: z.string() }),
+    listing: z.looseObject({ title: z.string() }),
   }),
 );
 
@@ -21,21 +21,25 @@ async function readFile(path) {
   }
 }
 
-const textOnly = ({ id, title, description, start }) => ({ id, title, description, start });
+const textOnly = ({ title, description, start, starts_at }) => ({ title, description, start, starts_at });
 
-/**
- * `{ grades, event }` for each listing in the files that the import keeps, where `event` is what `tagEvent` is given.
- * With `wordsOnly` the listings lose their categories and their place, as in a town with neither.
- */
-export async function readLabelled(paths, { wordsOnly }) {
-  const rows = (await Promise.all(paths.map(readFile))).flat();
+async function eventsOf(rows, wordsOnly) {
   const listings = rows.map(({ listing }, index) => ({ ...(wordsOnly ? textOnly(listing) : listing), id: String(index) }));
-  const { events } = await readSource({ text: JSON.stringify(listings), format: "bologna", city: "bologna", now: 0 });
+  const format = listings.some(({ starts_at }) => starts_at) ? "table" : "bologna";
+  const { events } = await readSource({ text: JSON.stringify(listings), format, city: "bologna", now: 0 });
   const firstDates = new Map(events.toReversed().map((event) => [Number(event.source_id), event]));
   return [...firstDates].map(([index, event]) => {
-    const { categories_1, categories_2, categories_3, bolognaestate } = listings[index];
-    const categories = [categories_1, categories_2, categories_3].filter(Boolean);
-    const { venue } = placeOf({ ...event, venue_name: null });
+    const { category, categories_1, categories_2, categories_3, bolognaestate, venue_name } = listings[index];
+    const categories = [category, categories_1, categories_2, categories_3].filter(Boolean);
+    const { venue } = placeOf({ ...event, venue_name });
     return { grades: rows[index].grades, event: { ...event, categories, venue, hints: { summer_programme: bolognaestate === "SI" } } };
   });
+}
+
+/**
+ * `{ grades, event }` for each listing in the files that the import keeps, where `event` is what `tagEvent` is given. A file's listings are rows
+ * of the `bologna` or the `table` format. With `wordsOnly` they lose their categories and their place, as in a town with neither.
+ */
+export async function readLabelled(paths, { wordsOnly }) {
+  return (await Promise.all(paths.map(async (path) => eventsOf(await readFile(path), wordsOnly)))).flat();
 }

@@ -1,7 +1,6 @@
 /** What each tag should mean for each Mood before any listing is seen. Learning moves these, and a pair that is not here stays at 0. */
 export const PRIORS = {
   "lively-room": {
-    concert: 0.27,
     gig: 0.8,
     rock: 0.85,
     pop: 0.75,
@@ -11,7 +10,6 @@ export const PRIORS = {
     "dj-set": 0.92,
     party: 0.88,
     dancing: 0.88,
-
     comedy: 0.85,
     farce: 0.35,
     musical: 0.4,
@@ -29,10 +27,9 @@ export const PRIORS = {
     hike: 0.8,
     market: 0.85,
     fair: 0.8,
-    exhibition: 0.4,
-    "open-doors": 0.5,
-    "food-fair": 0.35,
-    "street-party": 0.3,
+    "open-doors": 0.4,
+    "food-fair": 0.2,
+    "street-party": 0.15,
   },
   "easy-to-talk": {
     aperitivo: 0.88,

@@ -29,6 +29,13 @@ test("learning follows the labels for a tag that they cover, and keeps the prior
   expect(weights["hands-on"]).toEqual(PRIORS["hands-on"]);
 }, 30_000);
 
+test("measuring reads rows of the table format, and can hide their place", async () => {
+  const listing = { title: "Concerto", starts_at: "2026-01-17", venue_name: "Parco dei Tigli" };
+  const labelled = await fileWith("town.json", times(5, { grades: { "open-air": 2 }, listing }));
+  expect((await run("measure", labelled)).stdout).toContain("Accuracy on 5 listings: 1.000");
+  expect((await run("measure", labelled, "--words-only")).stdout).toContain("Accuracy on 5 listings: 0.000");
+}, 30_000);
+
 test("a file with an unknown Mood is refused by name", async () => {
   const labelled = await fileWith("wrong.json", [{ grades: { cosy: 2 }, listing: { title: "Aurora", start: "2026-01-17" } }]);
   await expect(run("measure", labelled)).rejects.toMatchObject({ code: 1, stderr: expect.stringMatching(/wrong\.json.*cosy/s) });

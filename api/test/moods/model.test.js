@@ -1,11 +1,12 @@
 import fc from "fast-check";
-import { CATEGORY_IDS, listedMoods, MOOD_IDS, TAG_LABELS } from "#core";
+import { CATEGORY_IDS, endOfDay, listedMoods, MOOD_IDS, TAG_LABELS } from "#core";
 import { TAG_WEIGHTS } from "../../src/pipeline/tag/index.js";
 import { phrasesIn, wordsOf } from "../../src/pipeline/tag/phrases.js";
 import { scoreMood } from "../../src/pipeline/tag/score.js";
 import { TAGS } from "../../src/pipeline/tag/vocabulary/index.js";
+import { PERFORMERS, SERIES } from "../../src/pipeline/tag/vocabulary/names.js";
 import { SCOPES } from "../../src/pipeline/tag/vocabulary/scopes.js";
-import { SUMMER, tagged, WINTER } from "./listing.js";
+import { moodsOf, SUMMER, tagged, WINTER } from "./listing.js";
 
 const phrases = Object.values(TAGS).flatMap((tag) => ["sure", "likely", "hint", "named"].flatMap((trust) => phrasesIn(tag[trust])));
 
@@ -33,11 +34,26 @@ test("reasons add up without passing the ceiling", () => {
 });
 
 test("scores are graded: a clear case, an arguable one, and a mistake", () => {
-  const walking = (title) => tagged({ title }).moods["slow-walk"] ?? 0;
-  expect(walking("Passeggiata in collina")).toBeGreaterThanOrEqual(0.8);
-  expect(walking("Mostra fotografica")).toBeGreaterThanOrEqual(0.3);
-  expect(walking("Mostra fotografica")).toBeLessThanOrEqual(0.5);
-  expect(walking("Conferenza")).toBe(0);
+  const ideas = (title) => tagged({ title }).moods["food-for-thought"] ?? 0;
+  expect(ideas("Conferenza")).toBeGreaterThanOrEqual(0.8);
+  expect(ideas("Documentario")).toBeGreaterThanOrEqual(0.3);
+  expect(ideas("Documentario")).toBeLessThanOrEqual(0.6);
+  expect(ideas("DJ set")).toBe(0);
+});
+
+test("an exhibition pads no list of walks, and its opening night counts only on the night", () => {
+  const show = { title: "Volti", description: "Mostra personale | vernissage ore 18" };
+  expect(moodsOf(show)).toEqual(["quiet-corner", "easy-to-talk"]);
+  expect(tagged({ ...show, listed_until: endOfDay(SUMMER) }).mood_evidence).toEqual({ "quiet-corner": ["exhibition"] });
+});
+
+test("a faint tag is no evidence", () => {
+  const event = tagged({ title: "Aurora", description: "Teatro Duse stagione invernale", categories: ["spettacoli"], address: "Via Cartoleria 42" });
+  expect(event.mood_evidence["lights-down"]).toEqual(["show", "theatre-hall"]);
+});
+
+test("every list of names belongs to a tag", () => {
+  expect(Object.keys({ ...PERFORMERS, ...SERIES }).filter((tag) => !TAGS[tag])).toEqual([]);
 });
 
 test("each listed Mood keeps its own evidence", () => {

@@ -23,6 +23,14 @@ describe("the place", () => {
     expect(moodsOf({ ...concert, city_id: "napoli", address: "Via del Parco 3" })).not.toContain("open-air");
   });
 
+  test("is only the meeting point of a walk", () => {
+    expect(moodsOf({ title: "Passeggiata", address: "Via San Mamolo 24" })).toContain("open-air");
+  });
+
+  test.each(["Piazzale di San Michele in Bosco 3", "Corte Isolani"])("is not outdoors for being called %s", (address) => {
+    expect(moodsOf({ ...concert, address })).not.toContain("open-air");
+  });
+
   test("does not dim the lights on an exhibition in a theatre", () => {
     expect(moodsOf({ title: "Volti", categories: ["mostre"], address: "Via Cartoleria 42" })).not.toContain("lights-down");
   });
@@ -67,6 +75,10 @@ describe("the audience", () => {
 
   test.each(["dai 16 anni", "da 14 a 18 anni", "attivo da 10 anni", "per i 100 anni del museo"])("a workshop %s is not", (ages) => {
     expect(moodsOf({ title: "Colori", description: `Laboratorio ${ages}` })).toEqual(["hands-on"]);
+  });
+
+  test("ages above childhood cancel the words for children before them", () => {
+    expect(moodsOf({ title: "Colori", description: "Laboratorio per ragazzi da 12 a 15 anni" })).toEqual(["hands-on"]);
   });
 
   test("an event for families keeps its other Moods in full", () => {

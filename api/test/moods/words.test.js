@@ -19,6 +19,8 @@ describe("words alone, in a town with no categories and no known places", () => 
     ["Licht und Schatten", "Ausstellung", "quiet-corner", "exhibition"],
     ["Truffe: come difendersi", "Serata informativa, interviene un avvocato.", "food-for-thought", "talk"],
     ["Corso di ceramica", "", "hands-on", "workshop"],
+    ["Maurizio Crozza", "", "lively-room", "theatre"],
+    ["Aurora", "danza | Voci dal fiume, incontro di culture", "lights-down", "theatre"],
     ["Nati per leggere", "", "with-kids", "talk"],
   ])("%s", (title, description, mood, category) => {
     const event = tagged({ city_id: "torino", title, description });
@@ -94,6 +96,10 @@ describe("a source's categories", () => {
     const event = tagged({ title: "Mercatino del riuso", categories: ["incontri"] });
     expect(event.category).toBe("market");
     expect(Object.keys(event.mood_evidence)).not.toContain("food-for-thought");
+  });
+
+  test("give way to words that say what the event is, when no word bears them out", () => {
+    expect(moodsOf({ title: "Aurora", description: "Presentazione del libro", categories: ["laboratori"] })).toEqual(["food-for-thought"]);
   });
 
   test("stand when they are one of ours", () => {

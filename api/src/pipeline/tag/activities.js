@@ -12,6 +12,10 @@ const USUAL_POINTS = 0.7;
 const OFF_CATEGORY = { named: 0.7, suggested: 0.35 };
 const NAMED_POINTS = 2.5;
 
+/** No play or film is called "presentazione del libro". Beside such words, little is left of a category that no word bears out. */
+const DECLARATIONS = ["book", "talk", "guided-visit", "book-club"];
+const MISFILED = 0.2;
+
 /** "Jazz" says little about whether there is a concert, and much about what it is like if there is one. */
 const STYLE_AS_CATEGORY = 0.45;
 const STYLE_GAIN = 1.6;
@@ -38,7 +42,11 @@ function gatherPoints(words, places, kinds) {
     const isExpected = kinds.length === 0 || expected.has(groupOf(tag));
     points.set(tag, amount * (isExpected ? 1 : OFF_CATEGORY[amount >= NAMED_POINTS ? "named" : "suggested"]));
   }
-  for (const { tag, trust = 1 } of kinds) addPoints(points, tag, (FILED_POINTS * trust) / kinds.length ** 0.7);
+  const isDeclared = DECLARATIONS.some((tag) => words.get(tag) >= NAMED_POINTS);
+  for (const { tag, trust = 1 } of kinds) {
+    const isMisfiled = isDeclared && pointsWhere(points, (other) => groupOf(other) === groupOf(tag)) < POINTS.likely;
+    addPoints(points, tag, (FILED_POINTS * trust * (isMisfiled ? MISFILED : 1)) / kinds.length ** 0.7);
+  }
   for (const [place, strength] of places) {
     const usual = USUAL_PROGRAMME[place];
     const isOpen = kinds.length === 0 || (kinds.length > 1 && kinds.some(({ tag }) => tag === usual));

@@ -3,6 +3,9 @@
 /** What one phrase is worth at the head of a listing, by how far it can be trusted. */
 export const POINTS = { sure: 3, likely: 1.1, hint: 0.35 };
 
+/** "Teatro" is a hint in a sentence, and a statement when a source files the event under it. */
+export const LABEL_GAIN = 2;
+
 export const strengthOf = (points) => 1 - Math.exp(-points);
 
 export const addPoints = (points, key, amount) => points.set(key, (points.get(key) ?? 0) + amount);

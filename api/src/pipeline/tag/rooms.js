@@ -27,6 +27,10 @@ export const ROOMS = {
   bookshop: room("recital", 0.8),
   hall: room("recital", 0.3),
   courtyard: room("recital", 0.3),
+  "theatre-hall": room("recital", 0.3),
+  square: room("gig", 0.3),
+  park: room("gig", 0.3),
+  bar: room("gig", 0.3),
 };
 
 /**
@@ -38,5 +42,5 @@ export const BUILT_FOR = {
   "cinema-hall": ["cinema"],
   "concert-hall": ["music"],
   club: ["nightlife", "theatre", "other"],
-  "big-stage": ["nightlife", "theatre", "other"],
+  "big-stage": ["nightlife"],
 };

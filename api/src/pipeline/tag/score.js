@@ -4,6 +4,9 @@ import { MOOD_THRESHOLD } from "#core";
 /** No listing is certain, and scores that pile up at 1 would not order a list. */
 export const CEILING = 0.96;
 
+/** A tag is shown and searched from this strength up. */
+export const SHOWN_STRENGTH = 0.5;
+
 const SMALLEST_SCORE = 0.1;
 const SMALLEST_EVIDENCE = 0.12;
 const MAX_EVIDENCE = 3;
@@ -28,8 +31,9 @@ export function scoreMood(mood, strengths, weights) {
 }
 
 function evidenceFor(strengths, weights) {
-  const reasons = [...strengths].map(([tag, strength]) => [tag, strength * (weights[tag] ?? 0)]).sort((a, b) => b[1] - a[1]);
-  return reasons.filter(([, share], rank) => rank === 0 || (rank < MAX_EVIDENCE && share >= SMALLEST_EVIDENCE)).map(([tag]) => tag);
+  const share = (tag) => strengths.get(tag) * (weights[tag] ?? 0);
+  const [first, ...others] = [...strengths.keys()].sort((a, b) => share(b) - share(a));
+  return [first, ...others.filter((tag) => strengths.get(tag) >= SHOWN_STRENGTH && share(tag) >= SMALLEST_EVIDENCE)].slice(0, MAX_EVIDENCE);
 }
 
 /** Scores by Mood id, and for each listed Mood the tags that count most. */

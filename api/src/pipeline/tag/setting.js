@@ -38,6 +38,10 @@ const OUT_IN_SUMMER = {
 /** A place with a roof and a garden takes its concerts outside in summer. These categories follow them less, or never. */
 const SLOW_TO_MOVE_OUT = { workshop: 0.6, talk: 0.4, exhibition: 0, tour: 0 };
 
+/** These only start at their address, so little is left of its roof. */
+const SETS_OFF = ["walk", "hike", "outdoor-sport"];
+const MEETING_POINT = 0.3;
+
 const SUMMER_HOME_POINTS = 2.5;
 const ROOF_WEIGHT = 1.4;
 
@@ -53,12 +57,12 @@ const OPEN_SQUARE = /^piazz(?:a|ale|etta)\b\D*$/i;
 const SQUARE_POINTS = { winter: 0.4, summer: 1.5 };
 
 /** In "Via del Parco 3" the park is only the street's name. */
-const STREET = /^(?:via|viale|vicolo|corso|piazza|largo|strada)\b/i;
+const STREET = /^(?:via|viale|vicolo|corso|piazz(?:a|ale|etta)|largo|strada)\b/i;
 
 const isPlace = (tag) => TAGS[tag].isPlace;
 const isOutdoors = (tag) => TAGS[tag].group === "outdoors";
 const isIndoors = (tag) => TAGS[tag].group === "indoors";
-const between = (winter, summer, warmth) => winter + (summer - winter) * warmth;
+const between = (from, to, share) => from + (to - from) * share;
 
 function pointsOfVenue({ character, summer }, warmth, category) {
   const readiness = character.some(isIndoors) ? (SLOW_TO_MOVE_OUT[category] ?? 1) : 1;
@@ -91,7 +95,8 @@ export function readSetting({ points, activities, category, warmth }) {
   const byNature = (table) => [...activities].reduce((sum, [tag, strength]) => sum + (table[tag] ?? 0) * strength ** 2, 0);
   const bySeason = activities.size > 0 ? (OUT_IN_SUMMER[category] ?? 0) * warmth ** 3 : 0;
   const sky = pointsWhere(points, isOutdoors) + byNature(OUT_BY_NATURE) + bySeason;
-  const roof = pointsWhere(points, isIndoors) * ROOF_WEIGHT + byNature(IN_BY_NATURE);
+  const setsOff = Math.max(...SETS_OFF.map((tag) => activities.get(tag) ?? 0));
+  const roof = pointsWhere(points, isIndoors) * ROOF_WEIGHT * between(1, MEETING_POINT, setsOff) + byNature(IN_BY_NATURE);
   const outside = sky > 0 ? sky ** 2 / (sky ** 2 + roof ** 2) : 0;
 
   const strengths = new Map();

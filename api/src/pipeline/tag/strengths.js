@@ -3,7 +3,7 @@ import { LRUCache } from "lru-cache";
 import { DAY_MS, italianTime } from "#core";
 import { readActivities } from "./activities.js";
 import { readAudience } from "./audience.js";
-import { addPoints, POINTS, strengthOf } from "./points.js";
+import { addPoints, LABEL_GAIN, POINTS, strengthOf } from "./points.js";
 import { warmthOf } from "./season.js";
 import { placePoints, readSetting } from "./setting.js";
 import { readCategories } from "./source-categories.js";
@@ -13,10 +13,8 @@ import { pointsInText } from "./words.js";
 /** A title is often the name of a work, so its vaguer words yield to a source that files its events. */
 const TITLE_BESIDE_CATEGORY = 0.6;
 
-/** "Teatro" is a hint in a sentence, and a statement when a source files the event under it. */
-const LABEL_GAIN = 2;
-
 const LONG_RUN_MS = 14 * DAY_MS;
+const OPENING_MS = 2 * DAY_MS;
 const LATE_START = "22:30";
 const WEAKEST = 0.05;
 
@@ -36,6 +34,11 @@ function pointsInWords({ title, description, description_en, source_tags }, { ki
 
 function addCircumstances(points, { starts_at, listed_until, time_known, hints, venue }) {
   if (listed_until - starts_at > LONG_RUN_MS) addPoints(points, "exhibition", POINTS.hint);
+  // A run's listing names its opening night, which is over for all its other days.
+  if (listed_until - starts_at > OPENING_MS && points.has("opening")) {
+    addPoints(points, "exhibition", points.get("opening"));
+    points.delete("opening");
+  }
   if (time_known && italianTime(starts_at) >= LATE_START) addPoints(points, "party", POINTS.hint);
   if (hints?.online) addPoints(points, "online", POINTS.likely);
   // A venue's character may also say what it puts on, or for whom: an open-air cinema, a children's theatre.

@@ -1,14 +1,17 @@
 // Turns a listing's text into points for each tag.
 import { findAges } from "./ages.js";
-import { COMMA, findPhrases, FULL_STOP, indexPhrases, phrasesIn, tokenise } from "./phrases.js";
-import { addPoints, POINTS } from "./points.js";
+import { findPhrases, FULL_STOP, indexPhrases, phrasesIn, tokenise } from "./phrases.js";
+import { addPoints, LABEL_GAIN, POINTS } from "./points.js";
+import { scopeFactor } from "./reach.js";
 import { TAGS } from "./vocabulary/index.js";
 import { FALSE_FRIENDS, SCOPES } from "./vocabulary/scopes.js";
 
 const pairs = (list, meaning) => phrasesIn(list).map((phrase) => [phrase, meaning]);
 const cuesOf = (tags, trusts) => tags.flatMap((tag) => trusts.flatMap((trust) => pairs(TAGS[tag][trust], { tag, trust })));
 const tagsWhere = (test) => Object.keys(TAGS).filter((tag) => test(TAGS[tag]));
-const textIndexOf = (test) => indexPhrases([...cuesOf(tagsWhere(test), Object.keys(POINTS)), ...pairs(FALSE_FRIENDS, {})]);
+// A false friend means nothing, and being longer it takes its words from the phrases that do.
+const indexOf = (entries) => indexPhrases([...entries, ...pairs(FALSE_FRIENDS, {})]);
+const textIndexOf = (test) => indexOf(cuesOf(tagsWhere(test), Object.keys(POINTS)));
 
 // What, for whom, where and the scopes are each looked for apart, since their phrases share words: "cena in piazza", "corso per bambini".
 const TEXT_INDEXES = [
@@ -16,8 +19,8 @@ const TEXT_INDEXES = [
   textIndexOf(({ group }) => group === "audience"),
   textIndexOf(({ isPlace }) => isPlace),
 ];
-const SCOPE_INDEX = indexPhrases([...SCOPES.flatMap((scope) => pairs(scope.phrases, scope)), ...pairs(FALSE_FRIENDS, {})]);
-const PLACE_INDEX = indexPhrases(cuesOf(Object.keys(TAGS), ["named"]));
+const SCOPE_INDEX = indexOf(SCOPES.flatMap((scope) => pairs(scope.phrases, scope)));
+const PLACE_INDEX = indexOf(cuesOf(Object.keys(TAGS), ["named"]));
 
 // A listing says what it is at its head. Further down come biographies, credits and the rest of the programme.
 const HEAD_WORDS = 12;
@@ -33,26 +36,8 @@ const FILM_CREDITS = /\p{L}\/ ?(?:19|20)\d\d[),]|[( ]\d{2,3} ?['’′][)\]]|\b(
 /** Feeds lose the line break in "Teatro per famiglieRegia di". */
 const GLUED = /(?<=[a-z]{4})(?=[A-Z])/g;
 
-function reaches(scope, marker, cue, tokens) {
-  const follows = cue.from >= marker.to;
-  if (!follows && cue.to > marker.from) return false;
-  const [from, to] = follows ? [marker.to, cue.from] : [cue.to, marker.from];
-  if (to - from >= ((follows ? scope.after : scope.before) ?? 0)) return false;
-  if (scope.acrossSentences) return true;
-  const between = tokens.slice(from, to);
-  return !between.includes(FULL_STOP) && !(scope.endsAtComma && between.includes(COMMA));
-}
-
-function scopeFactor(cue, group, markers, tokens) {
-  let factor = 1;
-  for (const marker of markers) {
-    for (const scope of marker.meanings) {
-      const applies = (scope.only?.includes(group) ?? true) && !scope.spares?.includes(group);
-      if (applies && reaches(scope, marker, cue, tokens)) factor = Math.min(factor, scope.factor);
-    }
-  }
-  return factor;
-}
+/** In "Aurora | teatro | Estate 2025" the word is no hint but a label. */
+const standsAlone = ({ from, to }, tokens) => [tokens[from - 1], tokens[to]].every((token = FULL_STOP) => token === FULL_STOP);
 
 const namesActivity = ({ meanings }) => meanings.some(({ tag, trust }) => tag && trust !== "hint" && TAGS[tag].isActivity);
 
@@ -60,9 +45,10 @@ const namesActivity = ({ meanings }) => meanings.some(({ tag, trust }) => tag &&
 export function pointsInText(text) {
   const points = new Map();
   const tokens = tokenise(text.replace(GLUED, " ")).slice(0, MAX_WORDS);
-  const markers = findPhrases(SCOPE_INDEX, tokens);
+  const ages = findAges(tokens);
+  const markers = [...findPhrases(SCOPE_INDEX, tokens), ...ages];
   const repeats = new Map();
-  const cues = [...TEXT_INDEXES.flatMap((index) => findPhrases(index, tokens)), ...findAges(tokens)];
+  const cues = [...TEXT_INDEXES.flatMap((index) => findPhrases(index, tokens)), ...ages];
   // Dates and greetings may come first, so the words before an activity is first named count as half.
   const head = (cues.find(namesActivity)?.from ?? 0) / 2;
   for (const cue of cues) {
@@ -71,7 +57,8 @@ export function pointsInText(text) {
       const factor = scopeFactor(cue, group, markers, tokens);
       if (factor === 0) continue;
       addPoints(repeats, meaning, factor);
-      const amount = POINTS[meaning.trust] * prominence(cue.from - head, isActivity) * factor;
+      const worth = isActivity && standsAlone(cue, tokens) ? Math.min(POINTS.sure, POINTS[meaning.trust] * LABEL_GAIN) : POINTS[meaning.trust];
+      const amount = worth * prominence(cue.from - head, isActivity) * factor;
       addPoints(points, meaning.tag, amount / Math.max(1, repeats.get(meaning)));
     }
   }
@@ -80,4 +67,4 @@ export function pointsInText(text) {
 }
 
 /** The tags of the first kind of place that a name mentions: "Teatro del Parco" is a theatre. */
-export const placeTagsIn = (name) => findPhrases(PLACE_INDEX, tokenise(name))[0]?.meanings.map(({ tag }) => tag) ?? [];
+export const placeTagsIn = (name) => findPhrases(PLACE_INDEX, tokenise(name))[0]?.meanings.flatMap(({ tag }) => tag ?? []) ?? [];

@@ -14,9 +14,6 @@ const IN_TOWN_KM = 6;
 
 const TEXT_CHARACTERS = 600;
 
-/** A city's known places: `{ name, lat, lon, addresses, spellings, clues, character, summer }`. */
-export const venuesOf = (cityId) => directoryOf(cityId).venues;
-
 const hasPosition = ({ lat, lon }) => Number.isFinite(lat) && Number.isFinite(lon);
 const isWithin = (km, listing, venue) => !hasPosition(listing) || distanceKm(listing, venue) <= km;
 const isAt = (listing, venue) => hasPosition(listing) && isWithin(SAME_ADDRESS_KM, listing, venue);
@@ -59,10 +56,13 @@ function findVenue(listing, address) {
   );
 }
 
-/** The name and position that an event's card shows, and its `venue` in the city's list, or null. An unknown place keeps the source's name, or shows its street. */
+/**
+ * The name and position that an event's card shows, and its `venue` in the city's list. An unknown place keeps the source's name, or shows its
+ * street. What is not known is null.
+ */
 export function placeOf(listing) {
   const address = readAddress(listing.address);
   const venue = findVenue(listing, address) ?? null;
   const { lat = null, lon = null } = venue && !isAt(listing, venue) ? venue : listing;
-  return { venue_name: venue?.name ?? (listing.venue_name || address.label), lat, lon, venue };
+  return { venue_name: venue?.name ?? (listing.venue_name || address.label || null), lat, lon, venue };
 }

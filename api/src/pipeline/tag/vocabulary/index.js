@@ -8,6 +8,7 @@ import { AUDIENCE } from "./audience.js";
 import { FOOD, MARKET, OTHER, SPORT, WORKSHOP } from "./doing.js";
 import { TALK, TOUR } from "./ideas.js";
 import { MUSIC, NIGHTLIFE } from "./music.js";
+import { PERFORMERS, SERIES } from "./names.js";
 import { EITHER, INDOORS, OUTDOORS } from "./places.js";
 import { CINEMA, EXHIBITION, THEATRE } from "./stage.js";
 
@@ -31,9 +32,12 @@ const PLACES = { outdoors: OUTDOORS, indoors: INDOORS, either: EITHER };
 
 const GROUPS = { ...ACTIVITIES, ...PLACES, audience: AUDIENCE };
 
+const listsOf = (id, tag, trust) => [tag, PERFORMERS[id], SERIES[id]].flatMap((lists) => lists?.[trust] ?? []).join(",");
+const withNames = (id, tag) => ({ ...tag, sure: listsOf(id, tag, "sure"), likely: listsOf(id, tag, "likely") });
+
 /** Every tag by its id, with its `group`, and whether that group is a category or a kind of place. */
 export const TAGS = Object.fromEntries(
   Object.entries(GROUPS).flatMap(([group, tags]) =>
-    Object.entries(tags).map(([id, tag]) => [id, { ...tag, group, isActivity: group in ACTIVITIES, isPlace: group in PLACES }]),
+    Object.entries(tags).map(([id, tag]) => [id, { ...withNames(id, tag), group, isActivity: group in ACTIVITIES, isPlace: group in PLACES }]),
   ),
 );

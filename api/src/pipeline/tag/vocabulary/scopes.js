@@ -35,12 +35,12 @@ export const SCOPES = [
   { phrases: `euro`, after: 5, only: ["audience"], factor: 0.1 },
   { phrases: `ingresso (gratuito|libero|omaggio)`, after: 1, endsAtComma: true, only: ["audience"], factor: 0.1 },
   { phrases: `ridott(o|i), intero, riduzion(e|i)`, after: 30, acrossSentences: true, only: ["audience"], factor: 0.05 },
-  { phrases: `(solo|soli) adulti, per (soli |)(insegnanti|docenti|educatori)`, before: 6, after: 6, only: ["audience"], factor: 0.15 },
+  { phrases: `(solo|soli) adulti, per (soli |)(insegnanti|docenti|educatori|adolescenti)`, before: 6, after: 6, only: ["audience"], factor: 0.15 },
   { phrases: `anche, in presenza e, prenotazion(e|i), iscrizion(e|i), biglietti, also`, after: 3, only: ["audience"], factor: 0.4 },
   {
     // What comes before or after is not the event.
     phrases: `a seguire, al termine, prima (dello|del|della) (spettacolo|concerto|proiezione), inoltre, (eventi|attivita|iniziative) collaterali,
-      followed by`,
+      si affiancano, followed by`,
     after: 5,
     spares: ["audience", "outdoors"],
     factor: 0.5,
@@ -67,8 +67,9 @@ export const SCOPES = [
     // Nor is a book about jazz a concert.
     phrases: `storia (del|della|dell|dei|delle|degli),
       (libro|conferenza|incontro|convegno|documentario|film|mostra|racconto) (su|sul|sulla|sull|sui|sulle), sul tema,
-      (nel|sul|al) mondo (del|della|dei), parl(a|era|eremo) (di|del|della), tratto (da|dal|dall|dalla), ispirat(o|a) (a|al|alla|all),
-      in occasione (della|del|dell), nell ambito (della|del|dell|di), (collegat|legat)(o|a) (alla|al), history of, about, based on`,
+      (nel|sul|al) mondo (del|della|dei), parl(a|era|eremo) (di|del|della), tratto (da|dal|dall|dalla), (conclusiv|final)(o|a|e) del,
+      ispirat(o|a) (a|al|alla|all), in occasione (della|del|dell), nell ambito (della|del|dell|di), (collegat|legat)(o|a) (alla|al), history of,
+      about, based on`,
     after: 2,
     spares: ["talk", "audience"],
     endsAtComma: true,
@@ -85,5 +86,5 @@ export const FALSE_FRIENDS = `non (solo|soltanto|perdere|perdete|perderti|mancar
   (laboratorio|lab) orchestrale, partita iva, tropical balera, corte isolani, gran tour, divina commedia, pop up, pop art, sagra della primavera,
   film commission, pausa pranzo, dopo (cena|pranzo), ultima cena, a piedi nudi, di concerto con, laboratorio (di |)san filippo neri,
   teatro laboratorio, in coro, parco giochi, giochi (olimpici|di luce|di parole|d acqua), (mettersi|mette|messa) in gioco, (in|la) nostra compagnia,
-  in compagnia, libro di testo, visita il sito, biglietto da visita, conferenza stampa, (da|dei|delle) bambin(i|e),
-  scena (musicale|italiana|internazionale|indipendente|artistica)`;
+  in compagnia, libro di testo, visita il sito, biglietto da visita, conferenza stampa, (da|dei|delle) bambin(i|e), menu (bimbi|bambini),
+  (realizzat|disegnat)(i|e) da(i|gli) (bambini|alunni), scena (musicale|italiana|internazionale|indipendente|artistica)`;
