@@ -1,20 +1,31 @@
--- Plans. Only accepted members have rows. An invitee has `my_invites` and `answer_invite`, and nothing else.
+-- Plans. Only accepted members have rows. An invitee has `my_seats` and `answer_invite`, and nothing else.
 SELECT guard_table('read_marks'), guard_table('socket_io_attachments');
 --> statement-breakpoint
 -- A policy on plan_members that read plan_members itself would recurse.
-CREATE FUNCTION my_plans() RETURNS SETOF uuid LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+CREATE FUNCTION my_plans() RETURNS SETOF uuid LANGUAGE plpgsql ROWS 20 STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   RETURN QUERY SELECT plan_id FROM plan_members WHERE user_id = me() AND state = 'accepted';
 END $$;
 --> statement-breakpoint
-CREATE FUNCTION my_invites() RETURNS TABLE (id uuid, title text, owner_nickname text) LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-  SELECT plans.id, title, nickname FROM plan_members JOIN plans ON plans.id = plan_id JOIN profiles ON profiles.id = owner_id
-  WHERE user_id = me() AND state = 'invited' ORDER BY invited_at DESC
-$$;
+-- All that an invitee may know, for each Plan in which the caller has a seat or only for `plan`. Invites come first, and the newest first.
+CREATE FUNCTION my_seats(plan uuid) RETURNS TABLE (id uuid, title text, owner_nickname text, state member_state) LANGUAGE plpgsql ROWS 1
+  STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+#variable_conflict use_column
+BEGIN
+  RETURN QUERY
+  SELECT id, title, (SELECT nickname FROM profiles WHERE id = owner_id), state FROM plan_members JOIN plans ON id = plan_id
+  WHERE user_id = me() AND state IN ('invited', 'accepted') AND plan_id = coalesce(plan, plan_id)
+  ORDER BY state, CASE state WHEN 'invited' THEN invited_at ELSE created_at END DESC;
+END $$;
 --> statement-breakpoint
-CREATE FUNCTION nicknames_in(plan uuid) RETURNS TABLE (id uuid, nickname text) LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-  SELECT id, nickname FROM plan_members JOIN profiles ON id = user_id WHERE plan_id = plan AND plan IN (SELECT my_plans())
-$$;
+CREATE FUNCTION members_of(plan uuid) RETURNS TABLE (user_id uuid, nickname text, state member_state, invited_at timestamptz, responded_at timestamptz)
+  LANGUAGE plpgsql ROWS 12 STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+#variable_conflict use_column
+BEGIN
+  RETURN QUERY
+  SELECT user_id, (SELECT nickname FROM profiles WHERE id = user_id), state, invited_at, responded_at FROM plan_members
+  WHERE plan_id = plan AND EXISTS (SELECT FROM plan_members WHERE plan_id = plan AND user_id = me() AND state = 'accepted');
+END $$;
 --> statement-breakpoint
 -- Makes changes to one Plan take turns, and gives the caller's part in it as it stands once it is their turn: owner, accepted or invited.
 CREATE FUNCTION lock_plan(plan uuid) RETURNS text LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -40,7 +51,7 @@ BEGIN
 END $$;
 --> statement-breakpoint
 -- The whole of a send in one call, under the caller's own policies. A send that was stored before has no recipients.
-CREATE FUNCTION send_message(plan uuid, message_body text, sent_as text) RETURNS jsonb LANGUAGE plpgsql AS $$
+CREATE FUNCTION send_message(plan uuid, message_body text, sent_as text, sent_at timestamptz) RETURNS jsonb LANGUAGE plpgsql AS $$
 DECLARE
   message messages;
   recipients uuid[] := '{}';
@@ -48,15 +59,15 @@ BEGIN
   IF lock_plan(plan) = 'invited' THEN RAISE EXCEPTION 'no_access'; END IF;
   SELECT * INTO message FROM messages WHERE author_id = me() AND plan_id = plan AND client_id = sent_as;
   IF NOT FOUND THEN
-    INSERT INTO messages (plan_id, author_id, body, client_id) VALUES (plan, me(), message_body, sent_as) RETURNING * INTO message;
+    INSERT INTO messages (plan_id, author_id, body, client_id, created_at) VALUES (plan, me(), message_body, sent_as, sent_at) RETURNING * INTO message;
     recipients := ARRAY(SELECT user_id FROM plan_members WHERE plan_id = plan AND state = 'accepted');
   END IF;
   RETURN to_jsonb(message) || jsonb_build_object('recipients', recipients, 'author_nickname', (SELECT nickname FROM profiles WHERE id = me()));
 END $$;
 --> statement-breakpoint
-REVOKE EXECUTE ON FUNCTION my_plans, my_invites, nicknames_in, lock_plan, answer_invite, send_message FROM PUBLIC;
+REVOKE EXECUTE ON FUNCTION my_plans, my_seats, members_of, lock_plan, answer_invite, send_message FROM PUBLIC;
 --> statement-breakpoint
-GRANT EXECUTE ON FUNCTION my_plans, my_invites, nicknames_in, lock_plan, answer_invite, send_message TO mood_member;
+GRANT EXECUTE ON FUNCTION my_plans, my_seats, members_of, lock_plan, answer_invite, send_message TO mood_member;
 --> statement-breakpoint
 
 GRANT SELECT, INSERT (owner_id, event_id, title), UPDATE (title, status), DELETE ON plans TO mood_member;
@@ -82,15 +93,18 @@ GRANT SELECT, INSERT (plan_id, author_id, kind, value, event_id) ON proposals TO
 --> statement-breakpoint
 CREATE POLICY members ON proposals TO mood_member USING (plan_id IN (SELECT my_plans())) WITH CHECK (plan_id IN (SELECT my_plans()) AND author_id = me());
 --> statement-breakpoint
-GRANT SELECT, INSERT (plan_id, author_id, body, client_id) ON messages TO mood_member;
+GRANT SELECT, INSERT (plan_id, author_id, body, client_id, created_at) ON messages TO mood_member;
 --> statement-breakpoint
 CREATE POLICY members ON messages TO mood_member USING (plan_id IN (SELECT my_plans())) WITH CHECK (plan_id IN (SELECT my_plans()) AND author_id = me());
 --> statement-breakpoint
 GRANT SELECT, INSERT, UPDATE (value) ON votes TO mood_member;
 --> statement-breakpoint
-CREATE POLICY members_read ON votes FOR SELECT TO mood_member USING (EXISTS (SELECT FROM proposals WHERE id = proposal_id));
+-- A scalar subquery and not EXISTS, which the planner may answer by reading every proposal of every Plan.
+CREATE POLICY members ON votes TO mood_member USING ((SELECT true FROM proposals WHERE id = proposal_id));
 --> statement-breakpoint
-CREATE POLICY own ON votes TO mood_member USING (user_id = me() AND EXISTS (SELECT FROM proposals WHERE id = proposal_id));
+CREATE POLICY casts_own ON votes AS RESTRICTIVE FOR INSERT TO mood_member WITH CHECK (user_id = me());
+--> statement-breakpoint
+CREATE POLICY changes_own ON votes AS RESTRICTIVE FOR UPDATE TO mood_member USING (user_id = me());
 --> statement-breakpoint
 GRANT SELECT, INSERT, UPDATE (seq) ON read_marks TO mood_member;
 --> statement-breakpoint

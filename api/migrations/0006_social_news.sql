@@ -1,8 +1,9 @@
 -- Tells each server whose open screens are out of date, whoever made the change: a member, an import, or an account's deletion.
 -- A payload is a user's id and, for a Plan, the Plan's id. PostgreSQL sends equal payloads of one transaction once.
-CREATE FUNCTION tell_members(plan uuid, states member_state[]) RETURNS void LANGUAGE sql AS $$
-  SELECT pg_notify('plan_changed', user_id || ' ' || plan_id) FROM plan_members WHERE plan_id = plan AND state = ANY (states)
-$$;
+CREATE FUNCTION tell_members(plan uuid, states member_state[]) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_notify('plan_changed', user_id || ' ' || plan_id) FROM plan_members WHERE plan_id = plan AND state = ANY (states);
+END $$;
 --> statement-breakpoint
 REVOKE EXECUTE ON FUNCTION tell_members FROM PUBLIC;
 --> statement-breakpoint

@@ -1,12 +1,13 @@
 import { HOUR_MS, LIMITS, refusal } from "#core";
-import { answerRequest, endFriendship, findContacts, findFriend, requestFriend } from "../db/queries/friends.js";
+import { takeTurn } from "../db/queries/choices.js";
+import { answerRequest, countFriendsAndOutgoing, endFriendship, findContacts, findFriend, requestFriend } from "../db/queries/friends.js";
 import { routerFor } from "./router.js";
 
 const REQUESTS = { name: "friend-request", limit: 60, windowMs: HOUR_MS };
 
-async function checkFriendCount(tx) {
-  const { friends, outgoing } = await findContacts(tx);
-  if (friends.length + outgoing.length > LIMITS.friends) throw refusal("too_many_friends");
+async function checkFriendCount(tx, member) {
+  await takeTurn(tx, member.id);
+  if ((await countFriendsAndOutgoing(tx)) > LIMITS.friends) throw refusal("too_many_friends");
 }
 
 export function friendsRouter(context) {
@@ -18,7 +19,7 @@ export function friendsRouter(context) {
       await spend(REQUESTS, member.id);
       return db.asMember(member.id, async (tx) => {
         const status = await requestFriend(tx, input.user_id);
-        await checkFriendCount(tx);
+        await checkFriendCount(tx, member);
         return { status };
       });
     },
@@ -28,7 +29,7 @@ export function friendsRouter(context) {
         const answered = await answerRequest(tx, user_id, status);
         const acceptedBefore = !answered && status === "accepted" && (await findFriend(tx, user_id));
         if (!answered && !acceptedBefore) throw refusal("no_request");
-        if (answered && status === "accepted") await checkFriendCount(tx);
+        if (answered && status === "accepted") await checkFriendCount(tx, member);
       }),
 
     async removeFriend({ member, input }) {

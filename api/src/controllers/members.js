@@ -1,5 +1,4 @@
 import { refusal } from "#core";
-import { findFriend } from "../db/queries/friends.js";
 import { answerInvite, invite, removeMember } from "../db/queries/plans.js";
 import { byMember, byMemberOrInvitee, byOwner } from "./plan-access.js";
 import { routerFor } from "./router.js";
@@ -7,8 +6,7 @@ import { routerFor } from "./router.js";
 export function membersRouter(context) {
   return routerFor(context, {
     inviteMember: byOwner(context, async (tx, { input }) => {
-      if (!(await findFriend(tx, input.user_id))) throw refusal("not_friend");
-      await invite(tx, input.id, input.user_id);
+      if (!(await invite(tx, input.id, input.user_id))) throw refusal("not_friend");
     }),
 
     answerInvite: byMemberOrInvitee(context, async (tx, { input }) => {

@@ -1,20 +1,14 @@
-import { refusal } from "#core";
-import { findLastSeq, findMessages, markRead } from "../db/queries/messages.js";
+import { refusal, refuse } from "#core";
+import { findMessages, markRead } from "../db/queries/messages.js";
 import { routerFor } from "./router.js";
 
 export function messagesRouter(context) {
-  const inChat =
-    (work) =>
-    ({ member, input }) =>
-      context.db.asMember(member.id, async (tx) => {
-        if ((await findLastSeq(tx, input.id)) === undefined) throw refusal("no_access");
-        return work(tx, input);
-      });
-
+  const { db } = context;
   return routerFor(context, {
-    listMessages: inChat((tx, { id, ...range }) => findMessages(tx, id, range)),
-    markRead: inChat(async (tx, { id, seq }) => {
-      await markRead(tx, id, seq);
-    }),
+    listMessages: async ({ member, input }) => (await db.asMember(member.id, (tx) => findMessages(tx, input.id, input))) ?? refuse("no_access"),
+
+    async markRead({ member, input }) {
+      if (!(await db.asMember(member.id, (tx) => markRead(tx, input.id, input.seq)))) throw refusal("no_access");
+    },
   });
 }

@@ -1,5 +1,4 @@
 import { MINUTE_MS, refusal } from "#core";
-import { findEvents } from "../db/queries/events.js";
 import { findPlans } from "../db/queries/plan-views.js";
 import { lockPlan } from "../db/queries/plans.js";
 
@@ -25,10 +24,9 @@ export const byOwner = changeBy(["owner"]);
 export const byMember = changeBy(["owner", "accepted"]);
 export const byMemberOrInvitee = changeBy(["owner", "accepted", "invited"]);
 
-export const findPlan = async (tx, member, planId) => (await findPlans(tx, member, planId))[0];
-
-export async function requireEvent(tx, eventId) {
-  const [event] = await findEvents(tx, [eventId]);
-  if (!event) throw refusal("no_event");
-  return event;
+/** The whole Plan, which only its accepted members get. */
+export async function requirePlan(tx, member, planId) {
+  const [plan] = await findPlans(tx, member, planId);
+  if (plan?.state !== "accepted") throw refusal("no_access");
+  return plan;
 }

@@ -1,31 +1,37 @@
-import { LIMITS, proposalOfEvent, proposalValue, refusal } from "#core";
-import { castVote, countProposals, findPlanEventId, insertProposal } from "../db/queries/plans.js";
-import { byMember, findPlan, requireEvent } from "./plan-access.js";
+import { LIMITS, proposalOfEvent, proposalValue, refusal, refuse } from "#core";
+import { findCard } from "../db/queries/events.js";
+import { castVote, insertProposal } from "../db/queries/plans.js";
+import { byMember, PLAN_CHANGES, requirePlan } from "./plan-access.js";
 import { routerFor } from "./router.js";
 
+/** A refusal undoes the insert. */
 async function propose(tx, member, planId, proposal) {
   await insertProposal(tx, planId, proposal);
-  if ((await countProposals(tx, planId)) > LIMITS.proposals) throw refusal("too_many_proposals");
-  return findPlan(tx, member, planId);
+  const plan = await requirePlan(tx, member, planId);
+  if (proposal.event_id === plan.event_id) throw refusal("same_event");
+  if (plan.proposals.length > LIMITS.proposals) throw refusal("too_many_proposals");
+  return plan;
 }
 
 export function proposalsRouter(context) {
+  const { db, spend } = context;
   return routerFor(context, {
-    addProposal: byMember(context, (tx, { member, input }) => {
-      const value = proposalValue(input);
-      if (value === null) throw refusal("bad_time");
-      return propose(tx, member, input.id, { kind: input.kind, value });
-    }),
+    addProposal: byMember(context, (tx, { member, input }) =>
+      propose(tx, member, input.id, { kind: input.kind, value: proposalValue(input) ?? refuse("bad_time") }),
+    ),
 
-    proposeEvent: byMember(context, async (tx, { member, input }) => {
-      const event = await requireEvent(tx, input.event_id);
-      if (event.id === (await findPlanEventId(tx, input.id))) throw refusal("same_event");
-      return propose(tx, member, input.id, proposalOfEvent(event));
-    }),
+    proposeEvent: byMember(context, async (tx, { member, input }) =>
+      propose(tx, member, input.id, proposalOfEvent((await findCard(tx, input.event_id)) ?? refuse("no_event"))),
+    ),
 
-    vote: byMember(context, async (tx, { member, input }) => {
-      if (!(await castVote(tx, input.id, input.proposal_id, input.value))) throw refusal("no_proposal");
-      return findPlan(tx, member, input.id);
-    }),
+    // It needs no lock on the Plan, since the vote of someone who has just been removed is not counted.
+    async vote({ member, input }) {
+      await spend(PLAN_CHANGES, member.id);
+      return db.asMember(member.id, async (tx) => {
+        const cast = await castVote(tx, input.id, input.proposal_id, input.value);
+        const plan = await requirePlan(tx, member, input.id);
+        return cast ? plan : refuse("no_proposal");
+      });
+    },
   });
 }

@@ -1,5 +1,5 @@
-import { MINUTE_MS, refusal } from "#core";
-import { findSaves, findTastes } from "../db/queries/choices.js";
+import { MINUTE_MS, refuse } from "#core";
+import { findSaves } from "../db/queries/choices.js";
 import { findFriend, findPeople } from "../db/queries/friends.js";
 import { routerFor } from "./router.js";
 
@@ -13,16 +13,10 @@ export function usersRouter(context) {
       return { users: await db.asMember(member.id, (tx) => findPeople(tx, input.q.toLowerCase())) };
     },
 
-    getFriend: ({ member, input }) =>
+    getFriend: ({ member, input: { user_id: id } }) =>
       db.asMember(member.id, async (tx) => {
-        const friend = await findFriend(tx, input.user_id);
-        if (!friend) throw refusal("no_friend");
-        return {
-          id: friend.id,
-          nickname: friend.nickname,
-          saves: friend.shares_saves ? await findSaves(tx, friend.id, member.language) : null,
-          tastes: friend.shares_tastes ? await findTastes(tx, friend.id) : null,
-        };
+        const { nickname, share_saves, tastes } = (await findFriend(tx, id)) ?? refuse("no_friend");
+        return { id, nickname, saves: share_saves ? await findSaves(tx, id, member.language) : null, tastes };
       }),
   });
 }

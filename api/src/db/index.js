@@ -1,5 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { sql } from "drizzle-orm";
+import { pastDeadlocks } from "./failures.js";
 
 export const MIGRATIONS = fileURLToPath(new URL("../../migrations", import.meta.url));
 
@@ -18,10 +19,12 @@ export async function openDatabase({ databaseUrl, databaseDir }, migrations = MI
     : await (await import("./embedded.js")).openEmbedded(databaseDir, migrations);
 
   const asRole = (role, userId, work) =>
-    transaction(async (tx) => {
-      await tx.execute(sql`select set_config('role', ${role}, true), set_config('mood.user_id', ${userId ?? ""}, true)`);
-      return work(tx);
-    });
+    pastDeadlocks(() =>
+      transaction(async (tx) => {
+        await tx.execute(sql`select set_config('role', ${role}, true), set_config('mood.user_id', ${userId ?? ""}, true)`);
+        return work(tx);
+      }),
+    );
 
   return {
     ...engine,

@@ -4,7 +4,7 @@ import { toRefusal } from "../middlewares/errors.js";
 import { userRoom } from "./rooms.js";
 
 /** Answers one socket's `plan:join` and `message:send`. `spend` counts each against its user's rate. */
-export function serveChat(socket, { db, log, authenticate }, spend) {
+export function serveChat(socket, { db, clock, log, authenticate }, spend) {
   let joined;
   let turn = Promise.resolve();
 
@@ -46,7 +46,7 @@ export function serveChat(socket, { db, log, authenticate }, spend) {
     const input = { plan_id: joined, ...checkInput(MessageSend, payload) };
     if (!input.plan_id) throw refusal("no_plan_joined");
     const { message, recipients } = await db.asMember(member.id, async (tx) => {
-      const sent = await sendMessage(tx, input);
+      const sent = await sendMessage(tx, input, clock.now());
       if (sent.message.seq > LIMITS.messages) throw refusal("too_many_messages");
       return sent;
     });

@@ -6,7 +6,7 @@ import { serveChat } from "./chat.js";
 import { joinCluster } from "./cluster.js";
 import { localLimit } from "./limits.js";
 import { relayNews } from "./news.js";
-import { sessionRoom, socketsIn, userRoom } from "./rooms.js";
+import { sessionRoom, userRoom } from "./rooms.js";
 
 const HANDSHAKES_PER_ADDRESS = { limit: 1000, windowMs: MINUTE_MS };
 const EVENTS_PER_USER = { limit: 30, windowMs: 10_000 };
@@ -23,8 +23,10 @@ export async function startRealtime(context) {
   async function admit(socket) {
     await handshakes.spend(addressOf(socket.request));
     const { id, tokenHash } = await authenticate(socket.handshake.auth.token);
-    if (config.rateLimits && socketsIn(io, userRoom(id)).length >= SOCKETS_PER_USER)
+    if (config.rateLimits && io.sockets.adapter.rooms.get(userRoom(id))?.size >= SOCKETS_PER_USER)
       throw refusal("rate_limited", `One person can have at most ${SOCKETS_PER_USER} connections.`);
+    // In the same tick as the count, which handshakes that arrive together would otherwise all pass.
+    socket.join(userRoom(id));
     socket.data = { userId: id, tokenHash };
   }
 
@@ -37,7 +39,7 @@ export async function startRealtime(context) {
   );
 
   io.on("connection", (socket) => {
-    socket.join([userRoom(socket.data.userId), sessionRoom(socket.data.tokenHash)]);
+    socket.join(sessionRoom(socket.data.tokenHash));
     serveChat(socket, context, events.spend);
     // A session that ended during the handshake was announced before the socket was in its room.
     authenticate(socket.handshake.auth.token).catch(() => socket.conn.close());

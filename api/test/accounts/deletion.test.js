@@ -14,7 +14,7 @@ async function busyPlan(owner, guest, event_id) {
   await guest.answerInvite({ id, state: "accepted" });
   for (const member of [owner, guest]) {
     await member.addProposal({ id, kind: "note", value: `${member.nickname} propone` });
-    await api.db.asMember(member.id, (tx) => tx.execute(sql`select send_message(${id}, ${`${member.nickname} scrive`}, null)`));
+    await api.db.asMember(member.id, (tx) => tx.execute(sql`select send_message(${id}, ${`${member.nickname} scrive`}, null, now())`));
   }
   for (const member of [owner, guest]) {
     for (const proposal of (await member.getPlan({ id })).proposals) await member.vote({ id, proposal_id: proposal.id, value: 1 });

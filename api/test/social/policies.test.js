@@ -184,11 +184,11 @@ it("lets nobody put themselves back in, or the owner out", async () => {
   expect(await rowsAs("owner", "update plan_members set state = 'removed' where user_id = me() returning state")).toEqual([]);
 });
 
-it("gives an invitee three fields, and only members the nicknames", async () => {
+it("gives an invitee four fields, and only members the nicknames", async () => {
   for (const kind of EVERYONE) {
-    const invites = kind === "invited" ? [{ id: ids.plan, title: "Venerdì", owner_nickname: people.owner.nickname }] : [];
-    expect(await rowsAs(kind, "select * from my_invites()")).toEqual(invites);
-    expect(await rowsAs(kind, "select * from nicknames_in(:plan)")).toHaveLength(MEMBERS.includes(kind) ? 5 : 0);
+    const seat = { id: ids.plan, title: "Venerdì", owner_nickname: people.owner.nickname, state: kind === "invited" ? kind : "accepted" };
+    expect(await rowsAs(kind, "select * from my_seats(:plan)")).toEqual([...MEMBERS, "invited"].includes(kind) ? [seat] : []);
+    expect(await rowsAs(kind, "select * from members_of(:plan)")).toHaveLength(MEMBERS.includes(kind) ? 5 : 0);
     expect(await rowsAs(kind, "select id from profiles")).toEqual([{ id: ids[kind] }]);
   }
 });

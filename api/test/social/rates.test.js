@@ -1,8 +1,14 @@
+import { jest } from "@jest/globals";
+import { HOUR_MS } from "#core";
 import { connect, NOBODY, planWith, refused, startSocial } from "./support.js";
 
 let api;
 beforeAll(async () => (api = await startSocial({ RATE_LIMITS: "" })));
 afterAll(() => api.close());
+
+// With the time held still, no window ends however slow the machine is.
+beforeEach(() => jest.spyOn(Date, "now").mockReturnValue(Date.now() + HOUR_MS));
+afterEach(() => jest.restoreAllMocks());
 
 const times = (count, attempt) => Promise.all(Array.from({ length: count }, attempt));
 const overLimit = (replies) => replies.filter((reply) => reply.code === "rate_limited");
@@ -17,10 +23,10 @@ it("limits one person's messages across their devices, and nobody else's", async
   expect(await (await connect(bea)).say(plan, "piano!")).toMatchObject({ ok: true });
 });
 
-it("limits one person's connections", async () => {
+it("limits one person's connections, also when they open together", async () => {
   const ada = await api.person();
-  for (let open = 0; open < 20; open++) await connect(ada);
-  await expect(connect(ada)).rejects.toMatchObject({ data: { status: 429 } });
+  const outcomes = await times(25, () => connect(ada).catch((error) => error.data));
+  expect(overLimit(outcomes)).toHaveLength(5);
 });
 
 it.each([

@@ -1,15 +1,22 @@
 // A throwaway PostgreSQL server on loopback, from the programs that `pg_config` points at.
 import { execFileSync } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
 import fs from "node:fs";
 import net from "node:net";
 import os from "node:os";
 import path from "node:path";
 
+/** Below the range from which the system hands out ports, so that no other test is given it while it lies unused. */
 export async function freePort() {
-  const probe = net.createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address();
+  const port = randomInt(20_000, 32_000);
+  const probe = net.createServer().listen(port, "127.0.0.1");
+  try {
+    await once(probe, "listening");
+  } catch (error) {
+    if (error.code === "EADDRINUSE") return freePort();
+    throw error;
+  }
   await once(probe.close(), "close");
   return port;
 }
@@ -30,7 +37,7 @@ export async function startPostgres() {
   const run = (program, ...args) =>
     execFileSync(path.join(programs, program), args, { ...user, cwd: folder, stdio: ["ignore", "ignore", "inherit"] });
   const port = String(await freePort());
-  const start = () => run("pg_ctl", "start", "-w", "-D", "data", "-l", "log", "-o", `-p ${port} -h 127.0.0.1 -k '' -N 300`);
+  const start = () => run("pg_ctl", "start", "-w", "-D", "data", "-l", "log", "-o", `-p ${port} -h 127.0.0.1 -k '' -N 300 -c deadlock_timeout=50ms`);
   const stop = () => run("pg_ctl", "stop", "-w", "-D", "data", "-m", "immediate");
 
   run("initdb", "-D", "data", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--locale=C", "--no-sync");

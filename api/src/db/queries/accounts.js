@@ -23,12 +23,9 @@ export const deleteAccount = (tx, userId) => tx.delete(accounts).where(eq(accoun
 export const findNicknameHolder = async (tx, nickname) =>
   (await tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.nickname, nickname)))[0]?.id;
 
-export async function findProfile(tx, userId) {
-  const [row] = await tx.select().from(profiles).where(eq(profiles.id, userId));
-  return row && { ...row, created_at: italianIso(row.created_at) };
-}
+const toProfile = ([row]) => row && { ...row, created_at: italianIso(row.created_at) };
 
-export async function updateProfile(tx, userId, changes) {
-  if (Object.keys(changes).length) await tx.update(profiles).set(changes).where(eq(profiles.id, userId));
-  return findProfile(tx, userId);
-}
+export const findProfile = (tx, userId) => tx.select().from(profiles).where(eq(profiles.id, userId)).then(toProfile);
+
+export const updateProfile = (tx, userId, changes) =>
+  Object.keys(changes).length ? tx.update(profiles).set(changes).where(eq(profiles.id, userId)).returning().then(toProfile) : findProfile(tx, userId);

@@ -3,7 +3,7 @@ import { italianIso } from "#core";
 import { events, profiles, savedEvents, tastePreferences } from "../schema/index.js";
 import { cardOf, eventColumns, toEvent } from "./events.js";
 
-const tastesOf = (userId) => sql`(select coalesce(jsonb_object_agg(key, weight), '{}') from taste_preferences where user_id = ${userId})`;
+export const tastesOf = (userId) => sql`(select coalesce(jsonb_object_agg(key, weight), '{}') from taste_preferences where user_id = ${userId})`;
 
 /** All that discovery learns of a user: their language, their tastes and how many events they saved in each category. */
 export async function findChoices(tx, userId) {
@@ -17,10 +17,8 @@ export async function findChoices(tx, userId) {
   return choices;
 }
 
-export const findTastes = async (tx, userId) => (await tx.execute(sql`select ${tastesOf(userId)} as tastes`)).rows[0].tastes;
-
-/** One user's changes to their choices take turns, so that two devices cannot interleave them. */
-const takeTurn = (tx, userId) => tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.id, userId)).for("no key update");
+/** One user's changes take turns, so that two devices can neither interleave them nor pass a limit together. */
+export const takeTurn = (tx, userId) => tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.id, userId)).for("no key update");
 
 export async function replaceTastes(tx, userId, tastes) {
   await takeTurn(tx, userId);

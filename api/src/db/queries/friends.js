@@ -1,8 +1,8 @@
 // Run these as a member: the policies and the definer functions decide what each one sees.
 import { and, eq, or, sql } from "drizzle-orm";
 import { friendships } from "../schema/index.js";
-
-const rowsOf = async (tx, query) => (await tx.execute(query)).rows;
+import { tastesOf } from "./choices.js";
+import { rowsOf } from "./rows.js";
 
 export const findPeople = (tx, prefix) => rowsOf(tx, sql`select id, nickname from find_people(${prefix})`);
 
@@ -13,15 +13,12 @@ export async function findContacts(tx) {
   return contacts;
 }
 
-/** A friend's `{id, nickname, shares_saves, shares_tastes}`, or undefined for anyone else. */
-export async function findFriend(tx, friendId) {
-  const [friend] = await rowsOf(
-    tx,
-    sql`select id, nickname, id in (select friends_sharing('saves')) as shares_saves, id in (select friends_sharing('tastes')) as shares_tastes
-        from my_contacts() where id = ${friendId} and list = 'friends'`,
-  );
-  return friend;
-}
+export const countFriendsAndOutgoing = async (tx) =>
+  (await rowsOf(tx, sql`select count(*)::int from my_contacts() where list <> 'incoming'`))[0].count;
+
+/** A friend's `{nickname, share_saves, tastes}`, or undefined for anyone else. Tastes that are not shared are null. */
+export const findFriend = async (tx, id) =>
+  (await rowsOf(tx, sql`select nickname, share_saves, case when share_tastes then ${tastesOf(id)} end as tastes from my_friend(${id})`))[0];
 
 export const requestFriend = async (tx, otherId) => (await rowsOf(tx, sql`select request_friend(${otherId}) as status`))[0].status;
 

@@ -14,6 +14,8 @@ export async function countHit(tx, key, windowMs) {
         resets_at: sql`case when ${over} then excluded.resets_at else ${rateLimits.resets_at} end`,
       },
     })
-    .returning();
+
+    // A count is not worth a wait for the disk: a crash would only forgive the last few tries.
+    .returning({ hits: rateLimits.hits, resets_at: rateLimits.resets_at, unsynced: sql`set_config('synchronous_commit', 'off', true)` });
   return window;
 }
