@@ -31,10 +31,11 @@ describe("words alone, in a town with no categories and no known places", () => 
   test.each([
     ["Cinema all'aperto", ["lights-down", "open-air"]],
     ["Cena sotto le stelle", ["easy-to-talk", "open-air"]],
+    ["Cena sociale e grigliata, a seguire dj set", ["easy-to-talk", "lively-room"]],
     ["Corso per bambini", ["hands-on", "with-kids"]],
     ["Laboratorio gratuito per bambini, 5 euro il materiale", ["hands-on", "with-kids"]],
     ["Visita per famiglie", ["slow-walk", "with-kids"]],
-  ])("%s says both what it is and where or for whom", (title, moods) => {
+  ])("%s is under both its Moods", (title, moods) => {
     expect(moodsOf({ title, day: "2026-04-18" })).toEqual(expect.arrayContaining(moods));
   });
 

@@ -18,14 +18,18 @@ const MISFILED = 0.2;
 
 /** "Jazz" says little about whether there is a concert, and much about what it is like if there is one. */
 const STYLE_AS_CATEGORY = 0.45;
-const STYLE_GAIN = 1.6;
+const STYLE_GAIN = 2.2;
 
 /** Hints count for more when they are all there is: the evidence is scaled up towards this many points. */
-const LEAST_POINTS = 1.6;
+const LEAST_POINTS = 2.2;
 const MAX_LIFT = POINTS.likely / POINTS.hint;
 
-/** A category that the source gives, or food or a market that the words name, keeps this much of its strength beside any rival. */
+/**
+ * A category that the source gives keeps this much of its strength beside any rival. So do food and markets that the words name, and the
+ * band or the DJ that comes with them.
+ */
 const KEPT = 0.8;
+const COMPANY_POINTS = 1.5;
 const GOES_WITH_ANYTHING = new Set(["food", "market"]);
 
 /** A tag with less than this share of the best tag's points is an aside. */
@@ -108,7 +112,7 @@ export function readActivities({ words, places, kinds }) {
   for (const [tag, amount] of points) {
     const { group, side } = TAGS[tag];
     const own = group === "music" && side ? music * strengthOf(amount * lift * STYLE_GAIN) : strengthOf(amount * lift);
-    const isCompany = GOES_WITH_ANYTHING.has(group) && amount >= 2;
+    const isCompany = (GOES_WITH_ANYTHING.has(group) || (side === "loud" && GOES_WITH_ANYTHING.has(category))) && amount >= COMPANY_POINTS;
     const kept = isCompany ? KEPT : filed.has(group) ? KEPT / kinds.length ** 0.3 : 0;
     const prominence = isCompany ? 1 : Math.min(1, amount / aside);
     strengths.set(tag, own * Math.max(kept, standing(totals.get(group), best)) * prominence * (sides[side] ?? 1));

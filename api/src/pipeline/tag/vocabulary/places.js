@@ -21,7 +21,7 @@ export const OUTDOORS = {
   square: {
     sure: `(per|lungo|tra|nelle) (le |)(vie|strade|piazze), (teatro|arte|artisti|festa) di strada, sul sagrato, in the square,
       vie del (centro|paese|borgo), lungo il corso, vicoli del (borgo|centro)`,
-    likely: `in (piazza|piazzetta|strada), nella (piazza|piazzetta), piazze, centro storico, monumento ai caduti, campo sportivo`,
+    likely: `in (piazza|piazzetta|strada), nella (piazza|piazzetta), piazze, centro storico, monumento ai caduti, campo sportivo, rion(e|i)`,
     hint: `piazza, piazzale, borgo`,
     named: `sagrato, lungomare, lungolago, centro storico, per le vie, vie del centro, isola pedonale, area pedonale, vicoli, centro citta`,
   },
@@ -35,7 +35,7 @@ export const OUTDOORS = {
       sulla spiaggia, riserva naturale, on the beach, nella natura`,
     likely: `rifugio, malga, oasi, vigneti, boschi, spiaggia, lungolago, lungomare, fattoria`,
     hint: `bosco, colli, collin(a|e), lago, fiume, montagna, panoram(a|i|ico), campagna, appennino, valle`,
-    named: `spiaggia, lido, bosco, rifugio, malga, oasi, lago, fattoria, monte, cima, colle, vigna, agriturismo, tenuta, riserva naturale, cascina`,
+    named: `spiaggia, lido, bosco, rifugio, malga, oasi, lago, fattoria, monte, cima, vigna, agriturismo, tenuta, riserva naturale, cascina`,
   },
 };
 
