@@ -3,7 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { CITY_IDS } from "@mood-events/core";
 import { PACKS_DIR, SCRIPT_HASH_FILE, packPath, writeWhole } from "../../../api/src/map/files.js";
-import { venuesOf } from "../../../api/src/pipeline/venues/index.js";
+import { directoryOf } from "../../../api/src/pipeline/venues/directory.js";
 import { landRings } from "./land.mjs";
 import { pageTemplate } from "./template.mjs";
 
@@ -30,5 +30,5 @@ generate("base", { template: html, land: landRings() });
 update(path.join(app, "public", SCRIPT_HASH_FILE), scriptHash);
 
 for (const cityId of CITY_IDS) {
-  generate(cityId, { places: venuesOf(cityId).map(({ name, lat, lon }) => ({ name, lat, lon })), pack: readPack(cityId) });
+  generate(cityId, { places: directoryOf(cityId).venues.map(({ name, lat, lon }) => ({ name, lat, lon })), pack: readPack(cityId) });
 }
