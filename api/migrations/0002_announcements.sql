@@ -17,8 +17,25 @@ CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON taste_preferences FO
 -- Saves are counted by category.
 CREATE TRIGGER announce_category AFTER UPDATE OF category ON events FOR EACH ROW WHEN (OLD.category <> NEW.category) EXECUTE FUNCTION announce('choices_changed');
 --> statement-breakpoint
-CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON events EXECUTE FUNCTION announce('catalogue_changed');
+-- A change to the catalogue is announced once for each city that it touches.
+CREATE FUNCTION announce_cities() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_TABLE_NAME = 'events' THEN
+    PERFORM pg_notify('catalogue_changed', city_id) FROM changed GROUP BY city_id;
+  ELSE
+    PERFORM pg_notify('catalogue_changed', city_id) FROM events WHERE id IN (SELECT event_id FROM changed) GROUP BY city_id;
+  END IF;
+  RETURN NULL;
+END $$;
 --> statement-breakpoint
-CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON event_moods EXECUTE FUNCTION announce('catalogue_changed');
---> statement-breakpoint
-CREATE TRIGGER announce AFTER INSERT OR UPDATE OR DELETE ON event_summaries EXECUTE FUNCTION announce('catalogue_changed');
+DO $$
+DECLARE
+  name text;
+  change text[];
+BEGIN
+  FOREACH name IN ARRAY ARRAY['events', 'event_moods', 'event_summaries'] LOOP
+    FOREACH change SLICE 1 IN ARRAY ARRAY[['insert', 'new'], ['update', 'old'], ['update', 'new'], ['delete', 'old']] LOOP
+      EXECUTE format('CREATE TRIGGER announce_%2$s_%3$s AFTER %2$s ON %1$I REFERENCING %3$s TABLE AS changed EXECUTE FUNCTION announce_cities()', name, change[1], change[2]);
+    END LOOP;
+  END LOOP;
+END $$;

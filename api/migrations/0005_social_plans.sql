@@ -100,11 +100,11 @@ CREATE POLICY members ON messages TO mood_member USING (plan_id IN (SELECT my_pl
 GRANT SELECT, INSERT, UPDATE (value) ON votes TO mood_member;
 --> statement-breakpoint
 -- A scalar subquery and not EXISTS, which the planner may answer by reading every proposal of every Plan.
-CREATE POLICY members ON votes TO mood_member USING ((SELECT true FROM proposals WHERE id = proposal_id));
+CREATE POLICY members_read ON votes FOR SELECT TO mood_member USING ((SELECT true FROM proposals WHERE id = proposal_id));
 --> statement-breakpoint
-CREATE POLICY casts_own ON votes AS RESTRICTIVE FOR INSERT TO mood_member WITH CHECK (user_id = me());
+CREATE POLICY casts ON votes FOR INSERT TO mood_member WITH CHECK (user_id = me() AND (SELECT true FROM proposals WHERE id = proposal_id));
 --> statement-breakpoint
-CREATE POLICY changes_own ON votes AS RESTRICTIVE FOR UPDATE TO mood_member USING (user_id = me());
+CREATE POLICY changes ON votes FOR UPDATE TO mood_member USING (user_id = me() AND (SELECT true FROM proposals WHERE id = proposal_id));
 --> statement-breakpoint
 GRANT SELECT, INSERT, UPDATE (seq) ON read_marks TO mood_member;
 --> statement-breakpoint
