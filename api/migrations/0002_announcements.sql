@@ -23,7 +23,8 @@ BEGIN
   IF TG_TABLE_NAME = 'events' THEN
     PERFORM pg_notify('catalogue_changed', city_id) FROM changed GROUP BY city_id;
   ELSE
-    PERFORM pg_notify('catalogue_changed', city_id) FROM events WHERE id IN (SELECT event_id FROM changed) GROUP BY city_id;
+    PERFORM pg_notify('catalogue_changed', city_id)
+    FROM (SELECT DISTINCT (SELECT city_id FROM events WHERE id = event_id) FROM changed) AS touched WHERE city_id IS NOT NULL;
   END IF;
   RETURN NULL;
 END $$;

@@ -7,6 +7,7 @@ export const LIMITS = {
   codeDigits: 8,
   linkMinutes: 15,
   pendingLinks: 3,
+  wrongCodes: 5,
   nicknameMin: 3,
   nicknameMax: 20,
   queryMin: 2,

@@ -1,6 +1,5 @@
 import { sql } from "drizzle-orm";
 import { LIMITS } from "#core";
-import { WRONG_CODES_PER_LINK } from "../../src/controllers/accounts/links.js";
 import { otherThan, post, query, startMailingApi, tablesHolding } from "./support.js";
 
 let api;
@@ -88,8 +87,8 @@ test("a code works only for its own address", async () => {
 });
 
 test.each([
-  [WRONG_CODES_PER_LINK - 1, true],
-  [WRONG_CODES_PER_LINK, false],
+  [LIMITS.wrongCodes - 1, true],
+  [LIMITS.wrongCodes, false],
 ])("after %i wrong codes, whether the right one works is %s", async (misses, works) => {
   const mail = await api.mailTo(`tentativi${misses}@example.org`);
   await Promise.all(Array.from({ length: misses }, () => byCode({ ...mail, code: otherThan(mail.code) })));

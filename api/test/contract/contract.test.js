@@ -1,9 +1,11 @@
-import { CALLS, MOOD_IDS } from "#core";
+import { jest } from "@jest/globals";
+import { CALLS, LIMITS, MOOD_IDS } from "#core";
+import { otherThan } from "../accounts/support.js";
+import { befriend, NOBODY, planWith } from "../social/support.js";
 import { PASSWORD } from "../support/client.js";
 import { CLOCK, TODAY } from "../support/settings.js";
-import { clientOf, startBackends } from "./backends.js";
+import { clientOf, join, startBackends } from "./backends.js";
 
-const NOBODY = "00000000-0000-4000-8000-000000000000";
 const HERE = { city: "bologna", day: TODAY };
 
 let backends, jazz, yoga;
@@ -11,13 +13,8 @@ beforeAll(async () => {
   backends = await startBackends();
   [jazz, yoga] = ["jazz", "yoga"].map(backends.eventId);
 });
+afterEach(() => jest.restoreAllMocks());
 afterAll(() => backends.close());
-
-async function join(backend, nickname, profile) {
-  const { token } = await clientOf(backend).signUp({ email: `${nickname}@example.org`, password: PASSWORD });
-  const client = clientOf(backend, token);
-  return { ...client, id: (await client.updateMe({ nickname, ...profile })).id };
-}
 
 const titles = ({ events }) => events.map(({ title }) => title);
 
@@ -152,5 +149,66 @@ describe.each(["server", "fake"])("the %s", (name) => {
     });
     await owner.deletePlan({ id });
     expect(await owner.listPlans()).toEqual({ plans: [] });
+  });
+
+  test("keeps a Plan's chat", async () => {
+    const [host, talker, outsider] = [await member("host"), await member("talker"), await member("outsider")];
+    const { id } = await planWith({ id: jazz }, host, talker);
+    const first = await talker.say({ plan_id: id, body: " uno ", client_id: "a" });
+    expect(first).toMatchObject({ plan_id: id, seq: 1, body: "uno", author_id: talker.id, author_nickname: "talker", created_at: CLOCK });
+    expect(await talker.say({ plan_id: id, body: "uno", client_id: "a" })).toEqual(first);
+    await host.say({ plan_id: id, body: "due", client_id: "a" });
+    await talker.say({ plan_id: id, body: "tre" });
+    expect(await outsider.say({ plan_id: id, body: "posso?" })).toBe("403 no_access");
+    expect([await host.say({ plan_id: id, body: " " }), await host.say({ body: "dove?" })]).toEqual(["400 bad_message", "400 no_plan_joined"]);
+
+    expect(await host.listMessages({ id, limit: 1 })).toEqual({ messages: [first], has_more: true });
+    expect(await host.listMessages({ id, after: 2 })).toMatchObject({ messages: [{ body: "tre", client_id: null }], has_more: false });
+    expect(await host.listMessages({ id, before: 4, limit: 2 })).toMatchObject({ messages: [{ seq: 2 }, { seq: 3 }], has_more: true });
+    expect(await host.getPlan({ id })).toMatchObject({ last_seq: 3, unread: 2 });
+    await host.markRead({ id, seq: 2 });
+    expect(await host.getPlan({ id })).toMatchObject({ unread: 1 });
+    await talker.deleteMe();
+    expect((await host.listMessages({ id })).messages).toMatchObject([{ seq: 2 }]);
+  });
+
+  test("holds to each limit on a count", async () => {
+    for (const limit of ["saves", "friends", "plansOwned", "proposals", "messages"]) jest.replaceProperty(LIMITS, limit, 1);
+    const [me, first, second] = [await member("limited"), await member("first"), await member("second")];
+    const { id } = await planWith({ id: jazz }, me, first);
+    const acts = () => [
+      me.saveEvent({ event_id: yoga }),
+      me.addProposal({ id, kind: "note", value: "Alle otto" }),
+      me.say({ plan_id: id, body: "Ci sono" }),
+    ];
+    expect(await Promise.all(acts())).toMatchObject([{}, { id }, { seq: 1 }]);
+    expect(await Promise.all(acts())).toEqual([{}, "409 too_many_proposals", "409 too_many_messages"]);
+    expect(await me.saveEvent({ event_id: jazz })).toBe("409 too_many_saves");
+    expect(await me.createPlan({ event_id: jazz, title: "Sabato" })).toBe("409 too_many_plans");
+    expect(await me.requestFriend({ user_id: second.id })).toBe("409 too_many_friends");
+    await second.requestFriend({ user_id: me.id });
+    expect(await me.answerFriend({ user_id: second.id, status: "accepted" })).toBe("409 too_many_friends");
+  });
+
+  // The database has these two numbers in its functions.
+  test("finds so many people, and seats so many", async () => {
+    const me = await member("popular");
+    const crowd = await Promise.all(Array.from({ length: LIMITS.peopleFound + 1 }, (_, index) => member(`crowd${index}`)));
+    expect((await me.searchUsers({ q: "crowd" })).users).toHaveLength(LIMITS.peopleFound);
+    const { id } = await planWith({ id: jazz }, me);
+    const replies = [];
+    for (const friend of crowd.slice(0, LIMITS.planMembers)) {
+      await befriend(me, friend);
+      replies.push(await me.inviteMember({ id, user_id: friend.id }));
+    }
+    expect(replies).toEqual([...Array(LIMITS.planMembers - 1).fill({}), "409 plan_full"]);
+  });
+
+  test("ends a code after too many wrong ones", async () => {
+    const email = "guessed@example.org";
+    await as().requestLink({ email });
+    const { code } = backends[name].mails.at(-1);
+    for (let miss = 0; miss < LIMITS.wrongCodes; miss++) await as().redeemCode({ email, code: otherThan(code) });
+    expect(await as().redeemCode({ email, code })).toBe("401 wrong_code");
   });
 });

@@ -10,8 +10,6 @@ import { countTry } from "./limits.js";
 import { linkMail } from "./link-mail.js";
 import { withProfile } from "./sessions.js";
 
-export const WRONG_CODES_PER_LINK = 5;
-
 const linkDeadline = () => Date.now() + LIMITS.linkMinutes * MINUTE_MS;
 
 async function pendingLink(tx, token) {
@@ -93,7 +91,7 @@ export function linksRouter(context) {
       const codeHash = await hashCode(email, code);
       const session = await db.asAccounts(async (tx) => {
         await lockAddress(tx, email);
-        const link = await tryCode(tx, email, codeHash, WRONG_CODES_PER_LINK);
+        const link = await tryCode(tx, email, codeHash, LIMITS.wrongCodes);
         return link && enter(tx, link, req);
       });
       // Refused outside the transaction, which must keep its count of the miss.
