@@ -1,32 +1,55 @@
-// One day of Discover, worked out the same way on the server and on the phone.
+// The days of Discover, worked out the same way on the server and on the phone.
 import { MOOD_IDS } from "./moods.js";
-import { candidateOf, rankCandidates } from "./ranking.js";
+import { candidateOf, rankerOf, requireExplicit } from "./ranking.js";
 import { isAfterMidnight, isOnDay, isWithdrawn } from "./schedule.js";
 
-export const candidatesOnDay = (candidates, day, now) => candidates.filter(({ schedule }) => isOnDay(schedule, day, now));
-
-const NO_MOODS = Object.fromEntries(MOOD_IDS.map((id) => [id, 0]));
-
-export function countByMood(candidates) {
-  const counts = { ...NO_MOODS };
-  for (const { moodIds } of candidates) for (const id of moodIds) counts[id]++;
-  return counts;
+function lineUpOf(candidates, day, now) {
+  const onDay = candidates.filter(({ schedule }) => isOnDay(schedule, day, now));
+  const smallHours = candidates.filter(({ schedule }) => isAfterMidnight(schedule, day));
+  const byMood = (list) => new Map([null, ...MOOD_IDS].map((mood) => [mood, rankerOf(list, { day, now, mood })]));
+  const [rankers, lateRankers] = [byMood(onDay), byMood(smallHours)];
+  return { listed: new Set(onDay), mood_counts: Object.fromEntries(MOOD_IDS.map((id) => [id, rankers.get(id).size])), rankers, lateRankers };
 }
 
-/** Gives the day's list and its "After midnight" strip as `{candidate, rank}`, and the list's size under each Mood. */
-export function rankDay(candidates, choices) {
-  const onDay = candidatesOnDay(candidates, choices.day, choices.now);
-  const smallHours = candidates.filter(({ schedule }) => isAfterMidnight(schedule, choices.day));
-  return { events: rankCandidates(onDay, choices), after_midnight: rankCandidates(smallHours, choices), mood_counts: countByMood(onDay) };
+/** Some candidates, day by day. What is on a day is the same for everyone, so it is kept until an event starts or ends. */
+export function agendaOf(candidates) {
+  const moments = [-Infinity, ...candidates.flatMap(({ schedule }) => [schedule.startsAt, schedule.until]), Infinity].sort((a, b) => a - b);
+  let kept = null;
+
+  /** The set of candidates `listed` on a day, and its `mood_counts`. */
+  function on(day, now) {
+    if (!kept || now < kept.from || now >= kept.until) {
+      const next = moments.findIndex((moment) => moment > now);
+      kept = { from: moments[next - 1], until: moments[next], days: new Map() };
+    }
+    if (!kept.days.has(day)) kept.days.set(day, lineUpOf(candidates, day, now));
+    return kept.days.get(day);
+  }
+
+  /** The day's list and its "After midnight" strip as `{candidate, rank}`, and the list's size under each Mood. */
+  function rank(choices) {
+    requireExplicit(choices);
+    const { rankers, lateRankers, mood_counts } = on(choices.day, choices.now);
+    return { events: rankers.get(choices.mood).rank(choices), after_midnight: lateRankers.get(choices.mood).rank(choices), mood_counts };
+  }
+
+  return { on, rank };
 }
 
-/** Prepares Events for `rankDay`, and returns a function that ranks them for given choices, as Events with their `rank`. */
+/** How many events each of some days has, in all and by Mood. */
+export const countDays = (agenda, days, now) =>
+  days.map((day) => {
+    const { listed, mood_counts } = agenda.on(day, now);
+    return { day, event_count: listed.size, mood_counts };
+  });
+
+/** Returns a function that ranks these Events for given choices, as Events with their `rank`. */
 export function prepareDay(events) {
   const listed = new Map(events.filter((event) => !isWithdrawn(event)).map((event) => [event.id, event]));
-  const candidates = [...listed.values()].map(candidateOf);
+  const agenda = agendaOf([...listed.values()].map(candidateOf));
   const asEvents = (ranked) => ranked.map(({ candidate, rank }) => ({ ...listed.get(candidate.id), rank }));
   return (choices) => {
-    const day = rankDay(candidates, choices);
+    const day = agenda.rank(choices);
     return { ...day, events: asEvents(day.events), after_midnight: asEvents(day.after_midnight) };
   };
 }

@@ -1,5 +1,5 @@
 // A cursor names the last place in the order, so an event that ends or arrives between two pages shifts no other.
-import { compareRanked } from "./ranking.js";
+import { compareTied } from "./ranking.js";
 import { refusal } from "./refusals.js";
 
 const CURSOR = /^([\d.]+)_(-?\d+)_([0-9a-f-]{36})$/;
@@ -7,8 +7,8 @@ const CURSOR = /^([\d.]+)_(-?\d+)_([0-9a-f-]{36})$/;
 function after(ranked, cursor) {
   const [, score, tieTime, id] = CURSOR.exec(cursor) ?? [];
   if (!id) throw refusal("bad_cursor");
-  const last = { rank: { score: Number(score) }, candidate: { tieTime: Number(tieTime), id } };
-  return ranked.filter((each) => compareRanked(each, last) > 0);
+  const last = { tieTime: Number(tieTime), id };
+  return ranked.filter(({ rank, candidate }) => (Number(score) - rank.score || compareTied(candidate, last)) > 0);
 }
 
 export function pageOf(ranked, { cursor, limit }) {

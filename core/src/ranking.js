@@ -7,11 +7,12 @@ export const RANK_WEIGHTS = { mood: 0.5, taste: 0.3, time: 0.2 };
 export const SAVES_FOR_BONUS = 3;
 export const SAVES_BONUS = 0.2;
 const NEUTRAL = 0.5;
+const SCORE_STEPS = 1e6;
 
 /** All that may be known of a person when ranking. `mood` is a Mood id or null, and `now` is an instant. */
 export const CHOICE_NAMES = ["day", "now", "mood", "tastes", "savesByCategory"];
 
-function requireExplicit(choices) {
+export function requireExplicit(choices) {
   const names = Object.keys(choices);
   if (names.length !== CHOICE_NAMES.length || !CHOICE_NAMES.every((name) => choices[name] !== undefined)) {
     throw new TypeError(`Ranking takes exactly ${CHOICE_NAMES.join(", ")}; it was given ${names.join(", ")}.`);
@@ -21,13 +22,11 @@ function requireExplicit(choices) {
 /** All that ranking reads of an Event. Work it out once, and rank it many times. */
 export function candidateOf(event) {
   const schedule = scheduleOf(event);
-  const moodIds = listedMoods(event.moods);
   return {
     id: event.id,
     category: event.category,
     moods: event.moods,
-    moodIds,
-    tasteKeys: [`category:${event.category}`, ...moodIds.map((id) => `mood:${id}`)],
+    tasteKeys: [`category:${event.category}`, ...listedMoods(event.moods).map((id) => `mood:${id}`)],
     schedule,
     tieTime: schedule.timeKnown ? schedule.startsAt : endOfDay(schedule.firstDay) - 1,
   };
@@ -41,25 +40,47 @@ function tasteMean({ tasteKeys }, { tastes }) {
 
 const savesBonus = ({ category }, { savesByCategory }) => (savesByCategory[category] >= SAVES_FOR_BONUS ? SAVES_BONUS : 0);
 
-function scoreOf(candidate, choices) {
-  const mood = choices.mood ? (candidate.moods[choices.mood] ?? 0) : NEUTRAL;
-  const taste = (Math.max(-1, Math.min(1, tasteMean(candidate, choices) + savesBonus(candidate, choices))) + 1) / 2;
-  const time = isInProgress(candidate.schedule, choices.day, choices.now) ? 0.5 : 1;
+const moodTerm = ({ moods }, { mood }) => (mood ? (moods[mood] ?? 0) : NEUTRAL);
+const tasteTerm = (candidate, choices) => (Math.max(-1, Math.min(1, tasteMean(candidate, choices) + savesBonus(candidate, choices))) + 1) / 2;
+const timeTerm = ({ schedule }, { day, now }) => (isInProgress(schedule, day, now) ? 0.5 : 1);
+
+function rankOf(mood, taste, time) {
   const score = RANK_WEIGHTS.mood * mood + RANK_WEIGHTS.taste * taste + RANK_WEIGHTS.time * time;
-  return { score: Math.round(score * 1e6) / 1e6, mood, taste, time };
+  return { score: Math.round(score * SCORE_STEPS) / SCORE_STEPS, mood, taste, time };
 }
 
-/** Higher score first, then the earlier start, then the id. */
-export function compareRanked(a, b) {
-  const [first, second] = [a.candidate, b.candidate];
-  return b.rank.score - a.rank.score || first.tieTime - second.tieTime || (first.id < second.id ? -1 : Number(first.id > second.id));
-}
+/** Of two candidates with one score, the earlier start comes first, and then the id decides. */
+export const compareTied = (a, b) => a.tieTime - b.tieTime || (a.id < b.id ? -1 : Number(a.id > b.id));
 
-/** Gives `{candidate, rank}` in order. With a Mood picked, only the events listed under it remain. */
-export function rankCandidates(candidates, choices) {
-  requireExplicit(choices);
-  const suiting = choices.mood ? candidates.filter((candidate) => candidate.moods[choices.mood] >= MOOD_THRESHOLD) : candidates;
-  return suiting.map((candidate) => ({ candidate, rank: scoreOf(candidate, choices) })).sort(compareRanked);
+/**
+ * Does the part of ranking that is the same for everyone, given a `{day, now, mood}`. With a Mood picked, only the events listed
+ * under it remain. The result's `rank({tastes, savesByCategory})` gives `{candidate, rank}` in order.
+ */
+export function rankerOf(candidates, occasion) {
+  const tied = candidates.filter(({ moods }) => !occasion.mood || moods[occasion.mood] >= MOOD_THRESHOLD).sort(compareTied);
+  // Events that are alike in all three terms are scored once.
+  const kindsByName = new Map();
+  const kindAt = tied.map((candidate) => {
+    const [mood, time] = [moodTerm(candidate, occasion), timeTerm(candidate, occasion)];
+    const name = `${mood} ${time} ${[...candidate.tasteKeys].sort()}`;
+    if (!kindsByName.has(name)) kindsByName.set(name, { number: kindsByName.size, candidate, mood, time });
+    return kindsByName.get(name).number;
+  });
+  const kinds = [...kindsByName.values()];
+  const size = tied.length;
+
+  function rank(choices) {
+    const ranks = kinds.map(({ candidate, mood, time }) => rankOf(mood, tasteTerm(candidate, choices), time));
+    // One number holds both the score and the place among ties, so the sort is native and calls no comparison.
+    const keys = new Float64Array(size);
+    for (let place = 0; place < size; place++) keys[place] = Math.round((1 - ranks[kindAt[place]].score) * SCORE_STEPS) * size + place;
+    keys.sort();
+    return tied.map((_, at) => {
+      const place = keys[at] - Math.floor(keys[at] / size) * size;
+      return { candidate: tied[place], rank: ranks[kindAt[place]] };
+    });
+  }
+  return { size, rank };
 }
 
 /**
@@ -68,7 +89,7 @@ export function rankCandidates(candidates, choices) {
  */
 export function explainRank(candidate, choices) {
   requireExplicit(choices);
-  const rank = scoreOf(candidate, choices);
+  const rank = rankOf(moodTerm(candidate, choices), tasteTerm(candidate, choices), timeTerm(candidate, choices));
   const liked = candidate.tasteKeys.filter((key) => choices.tastes[key] > 0);
   const disliked = candidate.tasteKeys.filter((key) => choices.tastes[key] < 0);
   const bonus = savesBonus(candidate, choices);

@@ -1,9 +1,9 @@
-import { candidateOf, explainRank, rankCandidates } from "../src/index.js";
+import { candidateOf, explainRank, prepareDay } from "../src/index.js";
 import { at, choices, event } from "./events.js";
 
 const tonight = (fields) => event("tonight", "2027-05-14 21:00", null, fields);
 const explain = (each, overrides) => explainRank(candidateOf(each), choices(overrides));
-const order = (events, overrides) => rankCandidates(events.map(candidateOf), choices(overrides)).map(({ candidate }) => candidate.id);
+const order = (events, overrides) => prepareDay(events)(choices(overrides)).events.map(({ id }) => id);
 
 describe("the score", () => {
   test.each([
@@ -27,8 +27,8 @@ describe("the score", () => {
 
   test("a running .7 ties with a waiting .5, and the earlier start wins", () => {
     const events = [tonight({ moods: { "open-air": 0.5 } }), event("z", "2027-05-14 17:00", null, { moods: { "open-air": 0.7 } })];
-    const ranked = rankCandidates(events.map(candidateOf), choices({ mood: "open-air" }));
-    expect(ranked.map(({ candidate, rank }) => [candidate.id, rank.score])).toEqual([
+    const ranked = prepareDay(events)(choices({ mood: "open-air" })).events;
+    expect(ranked.map(({ id, rank }) => [id, rank.score])).toEqual([
       ["z", 0.6],
       ["tonight", 0.6],
     ]);
@@ -63,7 +63,7 @@ describe("the order", () => {
 
   test("anything but the explicit choices is refused", () => {
     expect(() => order([], { viewed: ["a"] })).toThrow(/exactly/);
-    expect(() => rankCandidates([], { day: "2027-05-14", now: at("2027-05-14") })).toThrow(/exactly/);
+    expect(() => prepareDay([])({ day: "2027-05-14", now: at("2027-05-14") })).toThrow(/exactly/);
   });
 });
 

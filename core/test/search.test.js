@@ -1,4 +1,4 @@
-import { candidateOf } from "../src/index.js";
+import { agendaOf, candidateOf } from "../src/index.js";
 import { buildSearchIndex, searchDay, searchTermsOf } from "../src/search/index.js";
 import { SAME_MEANING } from "../src/search/vocabulary.js";
 import { stem } from "../src/search/words.js";
@@ -17,8 +17,9 @@ const events = [
   listed("show", "Sguardi", { category: "exhibition", description_en: "Portraits in black and white" }),
   listed("monster", "Il mostro della palude", { category: "theatre" }),
 ];
-const index = buildSearchIndex(events.map((each) => [candidateOf(each), searchTermsOf(each)]));
-const search = (query, overrides) => searchDay(index, query, choices(overrides));
+const entries = events.map((each) => [candidateOf(each), searchTermsOf(each)]);
+const [agenda, index] = [agendaOf(entries.map(([candidate]) => candidate)), buildSearchIndex(entries)];
+const search = (query, overrides) => searchDay(agenda, index, query, choices(overrides));
 const found = (query, overrides) => search(query, overrides).map(({ candidate, match }) => `${candidate.id} ${match}`);
 
 test.each([

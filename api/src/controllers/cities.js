@@ -1,4 +1,4 @@
-import { candidatesOnDay, CITY_IDS, countByMood, italianDay, italianIso, offeredDays } from "#core";
+import { CITY_IDS, countDays, italianDay, italianIso, offeredDays } from "#core";
 import { routerFor } from "./router.js";
 
 export function citiesRouter(context) {
@@ -7,19 +7,13 @@ export function citiesRouter(context) {
     async listCities() {
       await db.caughtUp();
       const now = clock.now();
-      const today = italianDay(now);
-      const counts = await catalogue.countsFrom(today);
-      return { now: italianIso(now), today, cities: CITY_IDS.map((id) => ({ id, event_count: counts[id] ?? 0 })) };
+      const cities = await Promise.all(CITY_IDS.map(async (id) => ({ id, event_count: await catalogue.count(id, now) })));
+      return { now: italianIso(now), today: italianDay(now), cities };
     },
 
     async listDays({ input: { city } }) {
       const now = clock.now();
-      const days = [];
-      for (const day of offeredDays(now)) {
-        const listed = candidatesOnDay((await catalogue.cityDay(city, day)).candidates, day, now);
-        days.push({ day, event_count: listed.length, mood_counts: countByMood(listed) });
-      }
-      return { days };
+      return { days: countDays((await catalogue.city(city, now)).agenda, offeredDays(now), now) };
     },
   });
 }

@@ -9,13 +9,13 @@ export function eventsRouter(context) {
     async listEvents({ member, input }) {
       const now = clock.now();
       requireOffered(input.day, now);
-      return dayJson(await catalogue.cityDay(input.city, input.day), choicesOf(member, input, now), member.language, input);
+      return dayJson(await catalogue.city(input.city, now), choicesOf(member, input, now), member.language, input);
     },
 
     async searchEvents({ member, input }) {
       const now = clock.now();
       requireOffered(input.day, now);
-      return searchJson(await catalogue.cityDay(input.city, input.day), choicesOf(member, input, now), member.language, input.q);
+      return searchJson(await catalogue.city(input.city, now), choicesOf(member, input, now), member.language, input.q);
     },
 
     async getEvent({ member, input }) {

@@ -8,7 +8,7 @@ export async function announcedCache(db, { channel, max, load }) {
   const entries = new LRUCache({ max });
   await db.listen(channel, (key) => (key ? entries.delete(key) : entries.clear()));
 
-  return (key) => {
+  function get(key) {
     let entry = entries.get(key);
     if (entry) return entry;
     entry = load(key);
@@ -16,5 +16,6 @@ export async function announcedCache(db, { channel, max, load }) {
     const forget = () => entries.peek(key) === entry && entries.delete(key);
     entry.then((value) => value ?? forget(), forget);
     return entry;
-  };
+  }
+  return { get, clear: () => entries.clear() };
 }

@@ -10,12 +10,12 @@ const USERS_IN_MEMORY = 50_000;
  * It first catches up with the database, so neither this answer nor any cache that the request reads afterwards is stale.
  */
 export async function createAuthenticator(db) {
-  const sessionOf = await announcedCache(db, {
+  const sessions = await announcedCache(db, {
     channel: "session_ended",
     max: USERS_IN_MEMORY,
     load: (tokenHash) => db.asAccounts((tx) => findSession(tx, tokenHash)),
   });
-  const choicesOf = await announcedCache(db, {
+  const choicesByUser = await announcedCache(db, {
     channel: "choices_changed",
     max: USERS_IN_MEMORY,
     load: (userId) => db.asDiscovery(userId, (tx) => findChoices(tx, userId)),
@@ -24,8 +24,8 @@ export async function createAuthenticator(db) {
   return async (token) => {
     if (token && typeof token === "string") {
       await db.caughtUp();
-      const session = await sessionOf(hashToken(token));
-      const choices = session?.expires_at > Date.now() && (await choicesOf(session.user_id));
+      const session = await sessions.get(hashToken(token));
+      const choices = session?.expires_at > Date.now() && (await choicesByUser.get(session.user_id));
       if (choices) return { id: session.user_id, tokenHash: session.token_hash, ...choices };
     }
     throw refusal("signed_out");

@@ -53,7 +53,7 @@ test("a failure is logged by its route, with no query, Mood or event id, even wh
   const mood = MOODS[0].id;
   const failure = new Error(`Failed on ${MARKER}\n    at ${mood} ${id}`);
   const tables = await everyTable();
-  jest.spyOn(api.catalogue, "cityDay").mockRejectedValue(failure);
+  jest.spyOn(api.catalogue, "city").mockRejectedValue(failure);
   jest.spyOn(api.db, "asDiscovery").mockRejectedValue(failure);
   const replies = [
     await anna.try.searchEvents({ ...HERE, q: MARKER }),

@@ -1,4 +1,4 @@
-import { addDays, candidateOf, CITY_IDS, italianInstant, italianIso, listedMoods, MOOD_IDS, offeredDays, rankDay } from "#core";
+import { addDays, agendaOf, candidateOf, CITY_IDS, italianInstant, italianIso, listedMoods, MOOD_IDS, offeredDays } from "#core";
 import { programmeOf } from "../../src/pipeline/samples/programme.js";
 import { readSamples } from "../../src/pipeline/samples/read.js";
 import { countWords } from "../../src/pipeline/summarise/words.js";
@@ -13,7 +13,7 @@ function dayOf(events, day, now) {
   const candidates = events.map((event) =>
     candidateOf({ ...event, id: event.source_id, starts_at: italianIso(event.starts_at), listed_until: italianIso(event.listed_until) }),
   );
-  return rankDay(candidates, { day, now, mood: null, tastes: {}, savesByCategory: {} });
+  return agendaOf(candidates).rank({ day, now, mood: null, tastes: {}, savesByCategory: {} });
 }
 
 describe.each(FIRST_DAYS)("the fortnight from %s", (firstDay) => {

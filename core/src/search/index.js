@@ -1,6 +1,4 @@
 import SearchableMap from "minisearch/SearchableMap";
-import { rankCandidates } from "../ranking.js";
-import { isOnDay } from "../schedule.js";
 import { isKnownWord, readQuery, stemsFor } from "./query.js";
 import { stem } from "./words.js";
 
@@ -13,63 +11,72 @@ const LONG_WORD = 8;
 /** Indexes `[candidate, terms]` pairs, where `terms` comes from `searchTermsOf`. */
 export function buildSearchIndex(entries) {
   const byStem = new Map();
+  const byWord = new Map();
   const spellings = new SearchableMap();
+  const holders = (itsStem) => byStem.get(itsStem) ?? [];
   for (const [candidate, terms] of entries) {
     for (const word of terms.split(" ")) {
-      const itsStem = spellings.fetch(word, () => stem(word));
-      byStem.set(itsStem, (byStem.get(itsStem) ?? new Set()).add(candidate));
+      if (!byWord.has(word)) {
+        const itsStem = stem(word);
+        byWord.set(word, byStem.set(itsStem, holders(itsStem)).get(itsStem));
+        spellings.set(word, true);
+      }
+      byWord.get(word).push(candidate);
     }
   }
-  return { holders: (itsStem) => byStem.get(itsStem) ?? new Set(), spellings };
+  return { holders, spellings };
 }
 
-function* holdersOf(index, stems, shown) {
-  for (const each of stems) for (const candidate of index.holders(each)) yield [candidate, shown];
-}
-
-function* exactly(index, { typed, word, stems, parts }, query) {
+// Each way of finding a word gives `[candidates, the word to show]` pairs.
+function exactly({ holders }, { typed, word, stems, parts }, query) {
   // "Sala borsa" finds Salaborsa.
-  const compounds = query.flatMap((other) => [word + other.word, other.word + word]).filter((joined) => index.spellings.has(joined));
-  yield* holdersOf(index, [...stems, ...compounds.map(stem)], typed);
-  if (!parts) return;
-  const [first, ...others] = parts.map((part) => index.holders(stem(part)));
-  for (const candidate of first) if (others.every((holders) => holders.has(candidate))) yield [candidate, typed];
+  const compounds = query.flatMap((other) => (other.word === word ? [] : [word + other.word, other.word + word]));
+  const found = [...stems, ...compounds.map(stem)].map((each) => [holders(each), typed]);
+  if (!parts) return found;
+  const [first, ...others] = parts.map((part) => new Set(holders(stem(part))));
+  return [...found, [[...first].filter((candidate) => others.every((other) => other.has(candidate))), typed]];
 }
 
 /** One wrong letter, or two in a long word; two letters swapped; or the start of a word. "Wine" is no slip for "fine". */
-function* nearly(index, { word }) {
-  const { spellings } = index;
+function nearly({ holders, spellings }, { word }) {
   const near = word.length >= SHORTEST_START ? [...spellings.atPrefix(word).keys()] : [];
   if (word.length >= SHORTEST_MISSPELLING && !isKnownWord(word)) {
     const swapped = Array.from(word.slice(1), (letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
     near.push(...spellings.fuzzyGet(word, word.length >= LONG_WORD ? 2 : 1).keys(), ...swapped.filter((each) => spellings.has(each)));
   }
-  for (const each of near) yield* holdersOf(index, stemsFor(each), each);
+  return near.flatMap((spelling) => stemsFor(spelling).map((each) => [holders(each), spelling]));
 }
 
-/** For each event on the day, one matched word for each of the query's words that `find` finds in it. */
-function collect(index, words, find, { day, now }) {
+/** For each listed event, one matched word for each of the query's words that `find` finds in it. */
+function collect(index, words, find, listed) {
   const matched = new Map();
-  for (const word of words) {
-    for (const [candidate, shown] of new Map(find(index, word, words))) {
-      if (isOnDay(candidate.schedule, day, now)) matched.set(candidate, [...(matched.get(candidate) ?? []), shown]);
+  words.forEach((word, at) => {
+    for (const [candidates, shown] of find(index, word, words)) {
+      for (const candidate of candidates) {
+        if (!listed.has(candidate)) continue;
+        if (!matched.has(candidate)) matched.set(candidate, []);
+        matched.get(candidate)[at] ??= shown;
+      }
     }
-  }
+  });
   return matched;
 }
 
 /**
- * Gives `{candidate, rank, match, words}`: the events that match every word, then those that match some, each group in ranked order.
- * Near spellings are tried only when nothing matches. The words never choose a Mood.
+ * Gives `{candidate, rank, match, words}`: the day's events that match every word, then those that match some, each group in ranked
+ * order. Near spellings are tried only when nothing matches. The words never choose a Mood.
  */
-export function searchDay(index, query, choices) {
+export function searchDay(agenda, index, query, choices) {
+  const { listed } = agenda.on(choices.day, choices.now);
   const words = readQuery(query);
-  const exact = collect(index, words, exactly, choices);
-  const matched = exact.size ? exact : collect(index, words, nearly, choices);
-  const matchOf = (found) => (exact.size ? (found.length === words.length ? "all" : "some") : "near");
-  const results = rankCandidates([...matched.keys()], { ...choices, mood: null }).map(({ candidate, rank }) => {
-    const found = matched.get(candidate);
-    return { candidate, rank, match: matchOf(found), words: [...new Set(found)] };
-  });
-  return [...results.filter(({ match }) => match === "all"), ...results.filter(({ match }) => match !== "all")];
+  const exact = collect(index, words, exactly, listed);
+  const matched = exact.size ? exact : collect(index, words, nearly, listed);
+  const groups = { all: [], some: [], near: [] };
+  for (const { candidate, rank } of agenda.rank({ ...choices, mood: null }).events) {
+    const found = matched.get(candidate)?.filter(Boolean);
+    if (!found) continue;
+    const match = exact.size ? (found.length === words.length ? "all" : "some") : "near";
+    groups[match].push({ candidate, rank, match, words: found.filter((word, at) => found.indexOf(word) === at) });
+  }
+  return [...groups.all, ...groups.some, ...groups.near];
 }

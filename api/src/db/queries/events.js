@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, gt, inArray, isNotNull, isNull, lt, notInArray, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, inArray, isNotNull, isNull, lt, notInArray, sql } from "drizzle-orm";
 import { excerpt, italianIso, WITHDRAWN_STATUSES } from "#core";
 import { events, sources } from "../schema/index.js";
 
@@ -31,17 +31,19 @@ export function toEvent({ description_en, summaries, search_terms, ...row }, lan
   };
 }
 
-const listedBetween = ({ from, to }) =>
-  and(gt(events.listed_until, from), lt(events.starts_at, to), isNull(events.merged_into), notInArray(events.status, WITHDRAWN_STATUSES));
+const listedIn = (city, { from, to }) =>
+  and(
+    eq(events.city_id, city),
+    gt(events.listed_until, from),
+    lt(events.starts_at, to),
+    isNull(events.merged_into),
+    notInArray(events.status, WITHDRAWN_STATUSES),
+  );
 
-export const findListedEvents = (tx, city, window) =>
-  tx
-    .select(eventColumns)
-    .from(events)
-    .where(and(eq(events.city_id, city), listedBetween(window)));
+export const findListedIds = async (tx, city, window) =>
+  (await tx.select({ id: events.id }).from(events).where(listedIn(city, window))).map(({ id }) => id);
 
-export const countListedEvents = (tx, window) =>
-  tx.select({ city: events.city_id, count: count() }).from(events).where(listedBetween(window)).groupBy(events.city_id);
+export const countListedEvents = (tx, city, window) => tx.$count(events, listedIn(city, window));
 
 /** The id of the card that stands for an event, which is its own unless it was merged into a duplicate. */
 export const cardOf = (id) => sql`card_of(${id})`;
