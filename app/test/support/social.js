@@ -1,33 +1,13 @@
 // One Plan on a small stand-in server, for the chat's and the stores' tests.
 import { ApiError } from "@/services/api";
 import { createEmitter } from "./emitter";
+import { eventOf, idOf, NOW, profileOf } from "./rows";
 
-export const idOf = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, "0")}`;
+export { idOf, NOW };
 export const [ADA, BEA, PLAN] = [idOf(1), idOf(2), idOf(3)];
-export const NOW = "2027-05-14T17:00:00+02:00";
 
-export const profile = {
-  id: ADA,
-  nickname: "ada",
-  default_city_id: "bologna",
-  language: "en",
-  searchable: true,
-  share_saves: false,
-  share_tastes: false,
-  created_at: NOW,
-};
-const absent = Object.fromEntries(
-  ["venue_name", "address", "lat", "lon", "ends_at", "source_url", "ai_summary", "ai_summary_lang", "summary_kind", "changed_at"].map((field) => [
-    field,
-    null,
-  ]),
-);
-const event = {
-  ...absent,
-  ...{ id: idOf(4), title: "Jazz", description: "", category: "music", tags: [], city_id: "bologna", status: "active", sample: false },
-  ...{ starts_at: NOW, listed_until: NOW, time_known: true, moods: {}, mood_evidence: {} },
-  ...{ source_id: "jazz", source_name: "Agenda", source_checked_at: NOW, sources: [] },
-};
+export const profile = profileOf(1);
+const event = eventOf(4, { title: "Jazz" });
 export const invite = { id: idOf(5), title: "Sabato", owner_nickname: "bea", state: "invited" };
 export const plan = {
   ...{ id: PLAN, title: "Venerdì", owner_id: BEA, owner_nickname: "bea", state: "accepted", status: "open", created_at: NOW, updated_at: NOW },
