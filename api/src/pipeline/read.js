@@ -1,5 +1,4 @@
 // From the text of a file or a feed to Draft events, with a report of what was left out or mended.
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { cityById, DAY_MS } from "#core";
 import { UserError } from "../errors.js";
 import { FORMATS } from "./formats/index.js";
@@ -7,8 +6,7 @@ import { storableId } from "./normalise/ids.js";
 import { draftsOf } from "./normalise/index.js";
 import { READ_LIMITS } from "./normalise/limits.js";
 import { Skip, SKIP_REASONS, SOUND_SKIPS } from "./normalise/reasons.js";
-
-const LONGEST_TURN_MS = 20;
+import { forEachInTurns } from "./turns.js";
 
 async function openFile(text, format, context) {
   if (!/\S/.test(text)) throw new UserError("The file is empty.");
@@ -40,7 +38,7 @@ function readRow(row, file, context) {
 /**
  * `{events, skipped, notes, lastDay, brokenIds}`. `city` is a city's id and `now` an instant. `baseUrl` is the site that a Gancio file came from.
  * `lastDay` is the last day that the file can speak for, or null when it is complete. `brokenIds` has the ids of the faulty rows.
- * `onProgress({done, total})` counts rows. Throws a UserError when the file as a whole cannot be read.
+ * `onProgress(done, total)` counts rows. Throws a UserError when the file as a whole cannot be read.
  */
 export async function readSource({ text, format, city, now, baseUrl, onProgress }) {
   const notes = {};
@@ -52,13 +50,8 @@ export async function readSource({ text, format, city, now, baseUrl, onProgress 
   const skipped = [];
   const brokenIds = new Set();
   let faultyRows = 0;
-  let turnStarted = 0;
-  for (const [index, row] of file.rows.entries()) {
-    if (performance.now() - turnStarted > LONGEST_TURN_MS) {
-      onProgress?.({ done: index, total: file.rows.length });
-      await nextTurn();
-      turnStarted = performance.now();
-    }
+  await forEachInTurns(file.rows.entries(), ([index, row]) => {
+    onProgress?.(index, file.rows.length);
     const { drafts, skips, isPartlySound } = readRow(row, file, context);
     const countBefore = events.size;
     for (const draft of drafts) {
@@ -71,11 +64,10 @@ export async function readSource({ text, format, city, now, baseUrl, onProgress 
     if (isFaulty && row.id) brokenIds.add(storableId(row.id));
     if (isFaulty && !isPartlySound) faultyRows++;
     skipped.push(...skips.map(({ reason, detail }) => ({ row: row.row, reason, detail })));
-  }
+  });
   if (faultyRows === file.rows.length) {
     const { row, reason, detail } = skipped[0];
     throw new UserError(`No row can be read as the ${format} format. Row ${row}: ${SKIP_REASONS[reason]}${detail && ` (${detail})`}.`);
   }
-  onProgress?.({ done: file.rows.length, total: file.rows.length });
   return { events: [...events.values()], skipped, notes, lastDay: file.lastDay?.() ?? null, brokenIds: [...brokenIds] };
 }

@@ -19,6 +19,8 @@ const json = (value) => sql`${JSON.stringify(value)}::text::json`;
 // A subquery is worked out once, where a cast would be worked out for every row.
 const uuids = (ids) => sql`array(select json_array_elements_text(${json(ids)})::uuid)`;
 const COLUMNS = getTableColumns(events);
+const NAMES = Object.keys(COLUMNS);
+const columnsOf = (row) => row.columns;
 const isInstant = (name) => COLUMNS[name].getSQLType().startsWith("timestamp");
 const listOf = (names, write = (name) => name) => sql.raw(names.map(write).join(", "));
 
@@ -26,8 +28,7 @@ const listOf = (names, write = (name) => name) => sql.raw(names.map(write).join(
 function given(rows, names) {
   const values = listOf(names, (name) => (isInstant(name) ? `to_timestamp(${name} / 1000) as ${name}` : name));
   const types = listOf(names, (name) => `${name} ${isInstant(name) ? "float8" : COLUMNS[name].getSQLType()}`);
-  const picked = rows.map((row) => Object.fromEntries(names.map((name) => [name, row[name]])));
-  return sql`(select ${values} from json_to_recordset(${json(picked)}) as given(${types})) as given`;
+  return sql`(select ${values} from json_to_recordset(${json(rows)}) as given(${types})) as given`;
 }
 
 /** Imports into one city take turns until their transactions end, since each may merge the others' events. */
@@ -81,38 +82,38 @@ async function insertParts(tx, rows) {
   }
 }
 
-/** `rowOf(listing)` gives every column, and `home_id`, `moods` and `summaries`. It is called a batch at a time, to spare memory. */
+/** `rowOf(listing)` gives `{id, home_id, columns, moods, summaries}`. It is called a batch at a time, to spare memory. */
 export const insertListings = (tx, listings, rowOf) =>
   inBatches(listings, WRITE_BATCH, async (some) => {
     const batch = some.map(rowOf);
-    const names = Object.keys(COLUMNS);
-    await tx.execute(sql`insert into events (${listOf(names)}) select * from ${given(batch, names)}`);
+    await tx.execute(sql`insert into events (${listOf(NAMES)}) select * from ${given(batch.map(columnsOf), NAMES)}`);
     await insertParts(tx, batch);
   });
 
 function update(tx, rows, names) {
-  const assignments = listOf(names, (name) => `${name} = given.${name}`);
-  const ids = uuids(rows.map(({ id }) => id));
-  return tx.execute(
-    sql`update events set ${assignments} from ${given(rows, ["id", ...names])} where events.id = given.id and events.id = any(${ids})`,
+  const assignments = listOf(
+    names.filter((name) => name !== "id"),
+    (name) => `${name} = given.${name}`,
   );
+  const ids = uuids(rows.map(({ id }) => id));
+  return tx.execute(sql`update events set ${assignments} from ${given(rows, names)} where events.id = given.id and events.id = any(${ids})`);
 }
 
 export const rewriteListings = (tx, listings, rowOf) =>
   inBatches(listings, WRITE_BATCH, async (some) => {
     const batch = some.map(rowOf);
     const ids = uuids(batch.map(({ id }) => id));
-    await update(
-      tx,
-      batch,
-      Object.keys(COLUMNS).filter((name) => name !== "id"),
-    );
+    await update(tx, batch.map(columnsOf), NAMES);
     for (const table of ["event_moods", "event_summaries", "swapped_events"])
       await tx.execute(sql`delete from ${sql.identifier(table)} where event_id = any(${ids})`);
     await insertParts(tx, batch);
   });
 
-export const updateStates = (tx, rows) => inBatches(rows, WRITE_BATCH, (batch) => update(tx, batch, STATE_COLUMNS));
+export function updateStates(tx, listings) {
+  const names = ["id", ...STATE_COLUMNS];
+  const stateOf = (listing) => Object.fromEntries(names.map((name) => [name, listing[name]]));
+  return inBatches(listings, WRITE_BATCH, (batch) => update(tx, batch.map(stateOf), names));
+}
 
 export const markChecked = (tx, ids, now) =>
   inBatches(ids, READ_BATCH, (batch) =>

@@ -6,7 +6,7 @@ export const momentAt = (instant) => ({ day: italianDay(instant), instant });
 
 export const momentOn = (day, time) => (time ? momentAt(italianInstant(day, time)) : { day });
 
-export const hasTime = (moment) => moment.instant !== undefined;
+const hasTime = (moment) => moment.instant !== undefined;
 
 /** A moment as text, which is also how one date of a series is told from the others. */
 export const momentKey = (moment) => (hasTime(moment) ? italianIso(moment.instant) : moment.day);

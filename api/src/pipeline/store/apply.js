@@ -1,9 +1,9 @@
 // What a city's listings become after one source's read. Each has its columns, `before` (its stored row) and `draft` (where the read has it).
 import { findContents } from "../../db/queries/listings.js";
+import { forEachInTurns } from "../turns.js";
 import { fingerprintOf } from "./fingerprint.js";
 import { keyOf, matchDrafts, newId } from "./identity.js";
 import { whenAbsent, whenPresent } from "./status.js";
-import { forEachInTurns } from "./turns.js";
 
 /** Gancio gives no description for an event that began over a day ago, so one that has begun keeps its own, with what came of it. */
 async function keptDescriptions(tx, matches, now) {

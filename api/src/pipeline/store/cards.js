@@ -1,7 +1,7 @@
 // Gathers a city's listings into cards. A card has the id of its oldest listing and shows its best one; the others are hidden rows.
 import { isWithdrawn } from "#core";
+import { forEachInTurns } from "../turns.js";
 import { keysOf, sameEvent, traitsOf } from "./likeness.js";
-import { addTo, forEachInTurns } from "./turns.js";
 
 // These bound the work for each listing, however many look alike. Past them a duplicate is simply kept.
 const GROUPS_TRIED = 20;
@@ -9,6 +9,12 @@ const MEMBERS_TRIED = 8;
 
 const byAge = (a, b) => (a.home_id < b.home_id ? -1 : 1);
 const isExpired = (listing) => listing.status === "expired";
+
+/** Adds to the list that a Map holds under `key`. */
+function addTo(lists, key, item) {
+  if (lists.has(key)) lists.get(key).push(item);
+  else lists.set(key, [item]);
+}
 
 /** An expired listing says nothing any more, so it stays with its card wherever that goes. Gives each such listing's leader. */
 function leadersOfExpired(listings) {

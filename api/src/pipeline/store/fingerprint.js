@@ -1,8 +1,8 @@
 // A listing's fingerprint has three parts: its title, time and place; its description; and all else, which is mostly what we derive from those.
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 
 const PART_LENGTH = 12;
-const digest = (values) => createHash("md5").update(JSON.stringify(values)).digest("base64url").slice(0, PART_LENGTH);
+const digest = (values) => hash("md5", JSON.stringify(values), "base64url").slice(0, PART_LENGTH);
 
 // About 100 metres: a source's geocoder may move a door by less than that.
 const roughly = (value) => (typeof value === "number" ? value.toFixed(3) : value);

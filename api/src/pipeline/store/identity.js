@@ -1,7 +1,7 @@
 // Which stored listing each Draft of a read is, so that it keeps its id.
 import { randomUUID } from "node:crypto";
 import { italianDay } from "#core";
-import { forEachInTurns } from "./turns.js";
+import { forEachInTurns } from "../turns.js";
 
 /** A version 7 UUID, with `index` as its counter. Ids sort by age, which is how duplicates know whose id their card keeps. */
 export function newId(madeAt, index) {
