@@ -11,7 +11,7 @@ import { readSource } from "../pipeline/read.js";
 import { creditOf } from "../pipeline/store/credits.js";
 import { countsLine, readLines } from "../pipeline/store/report.js";
 import { SOURCE_FIELDS } from "../pipeline/store/source-fields.js";
-import { runTask } from "./hand-off.js";
+import { runTask } from "./tasks/run.js";
 
 const PROGRESS_EVERY_MS = 2000;
 
@@ -50,7 +50,7 @@ export async function importFile(file, options) {
   const about = { city, source, now, ...creditOf({ format, licence, site }) };
 
   const { events, ...read } = await withProgress(async (say) => {
-    const onProgress = ({ done, total }) => say(`Read ${done} of ${total} rows`);
+    const onProgress = (done, total) => say(`Read ${done} of ${total} rows`);
     return readSource({ text: await readText(file, READ_LIMITS.fileBytes), format, city, now, baseUrl: site, onProgress });
   });
 

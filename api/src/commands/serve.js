@@ -6,7 +6,7 @@ import { every } from "../every.js";
 import { createLog } from "../log.js";
 import { startServer } from "../server.js";
 import { openStorage } from "../storage.js";
-import { receiveTasks } from "./hand-off.js";
+import { receiveTasks } from "./tasks/receive.js";
 
 export async function serve({ live = false, samples = false }) {
   const stopAsked = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);

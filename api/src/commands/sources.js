@@ -2,7 +2,7 @@ import { italianDay, italianTime } from "#core";
 import { readConfig } from "../config.js";
 import { readSourcesFile } from "../pipeline/live/sources-file.js";
 import { countsLine } from "../pipeline/store/report.js";
-import { runTask } from "./hand-off.js";
+import { runTask } from "./tasks/run.js";
 
 const when = (instant) => `${italianDay(instant)} ${italianTime(instant)}`;
 

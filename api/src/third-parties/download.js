@@ -1,7 +1,8 @@
 import { UserError } from "../errors.js";
+import { bodyWithin } from "./body.js";
 
 /** `status` is the HTTP status, where there was one, and `retryAfterMs` the wait that the server asked for, where it did. */
-export class DownloadError extends UserError {
+class DownloadError extends UserError {
   constructor(message, { status, retryAfterMs } = {}) {
     super(message);
     Object.assign(this, { status, retryAfterMs });
@@ -13,19 +14,6 @@ function waitAskedBy(headers) {
   const value = headers.get("retry-after") ?? "";
   const wait = /^\d+$/.test(value) ? value * 1000 : Date.parse(value) - Date.now();
   return wait > 0 ? wait : undefined;
-}
-
-/** Counts bytes as they arrive and after decompression, since a server's stated length may be missing or untrue. */
-async function bodyOf(response, maxBytes) {
-  const tooLarge = new DownloadError(`The download is larger than the limit of ${Number((maxBytes / 2 ** 20).toPrecision(3))} MB.`);
-  if (response.headers.get("content-length") > maxBytes) throw tooLarge;
-  const chunks = [];
-  let size = 0;
-  for await (const chunk of response.body ?? []) {
-    if ((size += chunk.length) > maxBytes) throw tooLarge;
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
 }
 
 /**
@@ -46,7 +34,9 @@ export async function download(url, { maxBytes, timeoutMs = 60_000, validators =
     const { status, headers } = response;
     if (status === 304 && conditions.length > 0) return { bytes: null, validators };
     if (status !== 200) throw new DownloadError(`The server answered with HTTP ${status}.`, { status, retryAfterMs: waitAskedBy(headers) });
-    return { bytes: await bodyOf(response, maxBytes), validators: { etag: headers.get("etag"), lastModified: headers.get("last-modified") } };
+    const bytes = await bodyWithin(response, maxBytes);
+    if (!bytes) throw new DownloadError(`The download is larger than the limit of ${Number((maxBytes / 2 ** 20).toPrecision(3))} MB.`);
+    return { bytes, validators: { etag: headers.get("etag"), lastModified: headers.get("last-modified") } };
   } catch (error) {
     if (error instanceof DownloadError || signal?.aborted) throw error;
     const cause = error.cause?.code ?? error.cause?.message ?? "the address cannot be used";

@@ -1,5 +1,6 @@
 // The operator's own language model, through the chat completions call that llama.cpp and Ollama share.
 import { z } from "zod";
+import { bodyWithin } from "./body.js";
 
 const MAX_REPLY_BYTES = 64 * 1024;
 const MAX_TOKENS = 500;
@@ -28,18 +29,10 @@ function endpointOf(address) {
 }
 
 async function bodyOf(response) {
-  if (!response.ok) {
-    await response.body?.cancel();
-    throw new ModelError(`it answered with status ${response.status}`);
-  }
-  const chunks = [];
-  let size = 0;
-  for await (const chunk of response.body ?? []) {
-    size += chunk.length;
-    if (size > MAX_REPLY_BYTES) throw new ModelError(`its reply is larger than ${MAX_REPLY_BYTES / 1024} KB`);
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks).toString();
+  if (!response.ok) throw new ModelError(`it answered with status ${response.status}`);
+  const bytes = await bodyWithin(response, MAX_REPLY_BYTES);
+  if (!bytes) throw new ModelError(`its reply is larger than ${MAX_REPLY_BYTES / 1024} KB`);
+  return bytes.toString();
 }
 
 function parse(schema, text, fault) {
@@ -77,6 +70,7 @@ export function languageModel({ address, model, timeoutMs }) {
     } finally {
       clearTimeout(timer);
       stopped.removeEventListener("abort", abort);
+      abort();
     }
   }
 
