@@ -1,8 +1,16 @@
 import { once } from "node:events";
+import fs from "node:fs";
 import http from "node:http";
+import path from "node:path";
+import { jest } from "@jest/globals";
+import cron from "node-cron";
+import { MINUTE_MS } from "#core";
 import { findSourceStates } from "../../src/db/queries/sources.js";
+import { every } from "../../src/every.js";
+import { startLiveFeeds } from "../../src/pipeline/live/index.js";
 import { createRounds } from "../../src/pipeline/live/rounds.js";
 import { startApi } from "../support/api.js";
+import { scratchFolder } from "../support/databases.js";
 import { listing } from "../support/settings.js";
 
 const body = JSON.stringify([listing("a")]);
@@ -41,3 +49,37 @@ test("faulty feeds are reported and harm no other; a 304 is a read; a 429 is lef
     await api.close();
   }
 }, 60_000);
+
+test("the feeds are read at start, and on a tick unless they have just been read", async () => {
+  const SOURCES_FILE = path.join(scratchFolder(), "sources.json");
+  fs.writeFileSync(SOURCES_FILE, JSON.stringify([{ name: "Live", city: "bologna", format: "table", file: "live.json" }]));
+  fs.writeFileSync(path.join(SOURCES_FILE, "../live.json"), body);
+  const api = await startApi({ SOURCES_FILE });
+  const feeds = await startLiveFeeds(api);
+  try {
+    const [task] = cron.getTasks().values();
+    await task.execute();
+    expect(api.logged).toEqual([expect.stringContaining("1 added")]);
+    api.setClock("2027-05-14T21:00:00+02:00");
+    await task.execute();
+    expect(api.logged).toEqual([expect.anything(), expect.stringContaining("1 unchanged")]);
+  } finally {
+    await feeds.stop();
+    await api.close();
+  }
+}, 60_000);
+
+test("a tick that comes late still runs", async () => {
+  jest.useFakeTimers({ now: Date.parse("2027-05-14T18:40:00+02:00") });
+  const job = jest.fn();
+  const end = every("41 */3 * * *", () => job());
+  try {
+    // The clock moves on while no timer can fire, as it does during a long query.
+    jest.setSystemTime(Date.now() + 20_000);
+    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+    expect(job).toHaveBeenCalledTimes(1);
+  } finally {
+    await end();
+    jest.useRealTimers();
+  }
+});

@@ -1,5 +1,5 @@
-import { readSource } from "../../src/pipeline/read.js";
 import { storeRead } from "../../src/pipeline/store/index.js";
+import { read } from "../formats/reading.js";
 import { startApi } from "../support/api.js";
 import { CLOCK, listing, TODAY } from "../support/settings.js";
 
@@ -16,15 +16,18 @@ const cards = async (word) =>
 const saved = async (word) => (await anna.listSaves()).events.filter(({ title }) => title.toLowerCase().includes(word));
 const from = (source, ...rows) => api.import([...rows, listing(`other ${source}`)], { source });
 const statusOf = async (id) => (await anna.getEvent({ id })).status;
-const readOf = (rows) => readSource({ text: JSON.stringify(rows), format: "table", city: "bologna", now });
+const readOf = (content, format = "table") => read(format, content, { now });
+const storeFile = async (source, content, format) => storeRead(api.db, { city: "bologna", source, now, read: await readOf(content, format) });
 
 test("an edit keeps the id and stays changed; two absences expire; a return is active", async () => {
   await from("A", listing("77", { title: "Note &amp; Portici" }));
   const [{ id }] = await cards("portici");
+  await anna.saveEvent({ event_id: id });
   const edited = listing("77", { title: "Note & Portici + ospiti" });
   expect(await from("A", edited)).toMatchObject({ changed: 1 });
   expect(await from("A", edited)).toEqual({ unchanged: 2, merged: 0, skipped: 0 });
   expect(await cards("portici")).toMatchObject([{ id, status: "changed", changed_at: CLOCK }]);
+  expect(await saved("portici")).toMatchObject([{ id, title: "Note & Portici + ospiti" }]);
   for (const [rows, status] of [
     [[], "changed"],
     [[], "expired"],
@@ -39,8 +42,8 @@ test("an edit keeps the id and stays changed; two absences expire; a return is a
 test("what has begun, is merely broken or lies past a cut feed does not expire", async () => {
   const begun = listing("begun", { starts_at: `${TODAY}T17:00` });
   await from("B", begun, listing("broken"), listing("late", { starts_at: "2027-06-01T21:00" }));
-  const read = { ...(await readOf([listing("other B"), listing("broken", { starts_at: "domani" })])), lastDay: TODAY };
-  expect(await storeRead(api.db, { city: "bologna", source: "B", read, now })).toEqual({ unchanged: 1, merged: 0, skipped: 1 });
+  const cut = { ...(await readOf([listing("other B"), listing("broken", { starts_at: "domani" })])), lastDay: TODAY };
+  expect(await storeRead(api.db, { city: "bologna", source: "B", read: cut, now })).toEqual({ unchanged: 1, merged: 0, skipped: 1 });
 });
 
 test("a single event keeps its id as it gains and loses dates", async () => {
@@ -53,8 +56,8 @@ test("a single event keeps its id as it gains and loses dates", async () => {
 });
 
 test("new tags are no change and keep a model's summary, which a new description drops", async () => {
-  const read = await readOf([listing("riassunto", { description: "Prima." })]);
-  const store = (fields) => storeRead(api.db, { city: "bologna", source: "D", now, read: { ...read, events: [{ ...read.events[0], ...fields }] } });
+  const first = await readOf([listing("riassunto", { description: "Prima." })]);
+  const store = (fields) => storeRead(api.db, { city: "bologna", source: "D", now, read: { ...first, events: [{ ...first.events[0], ...fields }] } });
   await store({ summaries: [{ language: "it", text: "In breve.", kind: "model" }] });
   await store({ category: "sport", venue_name: "Nome nuovo" });
   expect(await cards("riassunto")).toMatchObject([{ status: "active", category: "sport", ai_summary: "In breve." }]);
@@ -76,6 +79,41 @@ test("two sources make one card, which outlives one's withdrawal and heeds one's
   expect(await anna.getEvent({ id })).toMatchObject({ status: "active", source_name: "E" });
   await from("F", { ...second, status: "cancelled" });
   expect(await statusOf(id)).toBe("cancelled");
+});
+
+test("a listing with only a date joins its timed twin, unless two showings fit", async () => {
+  const timed = listing("i", { title: "Duo Navile", venue_name: "Teatro Aurora" });
+  await from("I", { ...timed, starts_at: TODAY });
+  const [{ id }] = await cards("navile");
+  await from("J", timed);
+  expect(await cards("navile")).toMatchObject([
+    { id, time_known: true, starts_at: `${TODAY}T21:00:00+02:00`, sources: [{ name: "J" }, { name: "I" }] },
+  ]);
+  await from("J", timed, { ...timed, id: "j", starts_at: `${TODAY}T19:00` });
+  expect(await cards("navile")).toHaveLength(3);
+  expect(await anna.getEvent({ id })).toMatchObject({ time_known: false, sources: [{ name: "I" }] });
+});
+
+test("an event that has begun keeps the description that Gancio stops giving", async () => {
+  const running = { id: 1, title: "Festival Lame", start_datetime: now / 1000 - 2 * 86_400, end_datetime: now / 1000 + 86_400 };
+  await storeFile("K", [{ ...running, description: "Concerti jazz all'aperto." }], "gancio");
+  const before = await cards("lame");
+  expect(before).toMatchObject([{ description: "Concerti jazz all'aperto." }]);
+  expect(await storeFile("K", [running], "gancio")).toMatchObject({ unchanged: 1 });
+  expect(await cards("lame")).toEqual(before);
+});
+
+test("whoever saved one date of a series sees it cancelled", async () => {
+  const event = (line) => `BEGIN:VEVENT\nUID:1\nSUMMARY:Coro Idice\nDTSTART:20270514T210000\n${line}\nEND:VEVENT\n`;
+  const calendar = (edit = "") => `BEGIN:VCALENDAR\n${event("RRULE:FREQ=WEEKLY;COUNT=3")}${edit}END:VCALENDAR`;
+  await storeFile("L", calendar(), "ics");
+  const [{ id }] = await cards("idice");
+  await anna.saveEvent({ event_id: id });
+  expect(await storeFile("L", calendar(event("RECURRENCE-ID:20270514T210000\nSTATUS:CANCELLED")), "ics")).toMatchObject({
+    cancelled: 1,
+    unchanged: 2,
+  });
+  expect([await cards("idice"), await saved("idice")]).toMatchObject([[], [{ id, status: "cancelled" }]]);
 });
 
 test("a save and a Plan follow their event into a card and out again", async () => {

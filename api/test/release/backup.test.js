@@ -64,6 +64,21 @@ test(
   SLOW,
 );
 
+(onPostgres ? test : test.skip)(
+  "a backup moves from a PostgreSQL server to the embedded database, and back",
+  async () => {
+    let carried = file;
+    for (const embedded of [true, false]) {
+      const target = await newProduct({}, { empty: true, embedded });
+      expect(await target.run(["restore", carried])).toMatchObject({ code: 0, stderr: "" });
+      carried = path.join(scratchFolder(), "carried.gz");
+      await target.run(["backup", carried]);
+      expect(linesOf(carried).sort()).toEqual(linesOf(file).sort());
+    }
+  },
+  SLOW,
+);
+
 test("a running server stops a backup only on the embedded database", () => {
   expect(whileServing.stderr).toMatch(onPostgres ? /^$/ : /Another mood-events process/);
   expect(fs.existsSync(path.join(folder, "while-serving.gz"))).toBe(onPostgres);
