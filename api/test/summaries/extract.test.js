@@ -118,3 +118,13 @@ describe("the built-in summary", () => {
   test("is absent for text with no spaces", () =>
     expect(textOf(`Il concerto di questa sera è dedicato a una sola ${"a".repeat(5000)}.`)).toBeUndefined());
 });
+
+test("a programme of several dates gets no summary", () => {
+  const description = [
+    "Venerdì 4 giugno alle ore 19.30 il coro del quartiere porta in cortile i canti delle mondine e delle filande.",
+    "Sabato 19 giugno h 17 un laboratorio di ceramica insegna a modellare piccole lanterne per il giardino.",
+    "Domenica 27 giugno ore 21 la compagnia dei burattini chiude il mese con una farsa in dialetto per tutti.",
+  ].join(" ");
+  expect(builtInSummaries({ description })).toEqual([]);
+  expect(builtInSummaries({ description: description.replace(/ (?:h 17|ore 21)/g, " nel pomeriggio") })).toHaveLength(1);
+});

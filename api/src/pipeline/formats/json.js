@@ -22,20 +22,22 @@ export function rowsOf(list) {
 
 // JSON.parse would build every one of a hostile file's millions of values before anything could refuse it.
 function checkShape(text) {
-  const { jsonNesting, jsonContainers, jsonValues, rows } = READ_LIMITS;
-  const itemCounts = [];
+  const { jsonNesting, jsonContainers, jsonValues, jsonKeys, rows } = READ_LIMITS;
+  const open = [];
   let [containers, values, inString] = [0, 0, false];
   for (let at = 0; at < text.length; at++) {
     const mark = text[at];
     if (mark === "\\") at++;
     else if (mark === '"') inString = !inString;
     else if (inString) continue;
-    else if (mark === "]" || mark === "}") itemCounts.pop();
+    else if (mark === "]" || mark === "}") open.pop();
     else if (mark === "[" || mark === "{") {
-      if (itemCounts.push(1) > jsonNesting) throw new UserError(`The JSON is nested more than ${jsonNesting} levels deep.`);
+      if (open.push({ items: 1, most: mark === "[" ? rows : jsonKeys }) > jsonNesting)
+        throw new UserError(`The JSON is nested more than ${jsonNesting} levels deep.`);
       if (++containers > jsonContainers) throw new UserError(`The JSON has more than ${jsonContainers} lists and objects.`);
-    } else if (mark === "," && itemCounts.length > 0) {
-      if (++itemCounts[itemCounts.length - 1] > rows) throw new UserError(`The JSON has a list or an object of more than ${rows} items.`);
+    } else if (mark === "," && open.length > 0) {
+      const inner = open.at(-1);
+      if (++inner.items > inner.most) throw new UserError(`The JSON has a list or an object of more than ${inner.most} items.`);
       if (++values > jsonValues) throw new UserError(`The JSON has more than ${jsonValues} values.`);
     }
   }

@@ -1,5 +1,7 @@
 // A JSON array or a CSV file, as records under a format's own column names.
 import { UserError } from "../../errors.js";
+import { READ_LIMITS } from "../normalise/limits.js";
+import { Skip } from "../normalise/reasons.js";
 import { readCsv } from "./csv.js";
 import { listIn, looksLikeJson, parseJson, rowsOf, textOf } from "./json.js";
 
@@ -27,7 +29,10 @@ function readJson(text) {
 export const cellOf = (value) => textOf(value).replace(NO_VALUE, "");
 
 /** A JSON list, or a cell whose items are set apart by commas, semicolons or bars. */
-export const itemsOf = (value) => (Array.isArray(value) ? value : cellOf(value).split(/[,;|\n]/)).map(cellOf).filter(Boolean);
+export function itemsOf(value) {
+  if (value?.length > READ_LIMITS.list) throw new Skip("broken_row", `a list of more than ${READ_LIMITS.list} characters`);
+  return (Array.isArray(value) ? value : cellOf(value).split(/[,;|\n]/)).map(cellOf).filter(Boolean);
+}
 
 /**
  * `{rows: [{row, id, fields, fault}], unknown}`. `columns` gives each column's other names, and `unknown` lists the names that are none of them.

@@ -8,6 +8,7 @@ export const READ_LIMITS = {
   events: 500_000,
   jsonNesting: 32,
   jsonContainers: 2_000_000,
+  jsonKeys: 1000,
   jsonValues: 10_000_000,
   unevenRows: 25_000,
   csvColumns: 200,
@@ -20,6 +21,7 @@ export const READ_LIMITS = {
   title: 300,
   description: 10_000,
   place: 300,
+  list: 200_000,
   labels: 30,
   label: 60,
 };

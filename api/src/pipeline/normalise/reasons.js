@@ -37,10 +37,9 @@ export const NOTE_KINDS = {
 
 const LONGEST_DETAIL = 160;
 
-/** Thrown to leave one row out. `detail` names the value at fault. */
-export class Skip extends Error {
+/** Thrown to leave one row out. `detail` names the value at fault. It is no Error, whose stack would cost more than the row. */
+export class Skip {
   constructor(reason, detail = "") {
-    super(SKIP_REASONS[reason]);
     this.reason = reason;
     // The report goes to a terminal, which would obey a feed's control characters.
     this.detail = detail.slice(0, LONGEST_DETAIL).replace(/[\p{Cc}\p{Cf}]+/gu, " ");

@@ -17,6 +17,9 @@ const NAMES_THE_EVENT =
 const LEANS_BACK =
   /^(?:e|ed|ma|però|inoltre|infine|poi|così|quindi|invece|anche|oppure|perché|eppure|infatti|tuttavia|allora|quest[oaie]|lui|lei|ess[oaie]|ha|hanno|si è|attualmente|l[ie] ha|il suo|la sua|i suoi|le sue|a seguire|tra questi|and|but|also|then|however|these|he|she|his|her|they)[ ,]/i;
 
+/** "6 giugno 2025 h 19.30". A summary with several is a few acts of a programme, which would mislead on its other days. */
+const APPOINTMENT = /\b\d\d?°? (?:gen|feb|mar|apr|mag|giu|lug|ago|set|ott|nov|dic)[a-z]{2,6}(?: \d{4})?,? (?:alle )?(?:ore|h\.?) ?\d/gi;
+
 const share = (words, pattern) => words.filter((word) => pattern.test(word)).length / words.length;
 const stemsOf = (text) => new Set(wordsOf(text.toLowerCase()).flatMap((word) => word.match(STEM)?.[0] ?? []));
 
@@ -98,5 +101,6 @@ function bestSentences(sentences) {
 /** Gives the best sentences in their own order, within the word limit, or null when the text says too little about the event. */
 export function pickSentences(sentences) {
   const summary = bestSentences(sentences);
+  if (summary.match(APPOINTMENT)?.length > 1) return null;
   return countWords(summary) >= FEWEST_SUMMARY_WORDS && summary.length <= MAX_SUMMARY_CHARACTERS ? summary : null;
 }

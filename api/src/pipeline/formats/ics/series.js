@@ -13,9 +13,9 @@ const MOST_RULES = 4;
 const sequenceOf = (event) => Number(event.raw("SEQUENCE")) || 0;
 
 function stampsIn(event, name, zoneNamed) {
-  const stamps = event.all(name).flatMap((property) => stampsOf(property, zoneNamed));
-  if (stamps.length > 10 * READ_LIMITS.datesPerListing) throw new Skip("too_many_dates");
-  return stamps;
+  const properties = event.all(name);
+  if (properties.reduce((length, { value }) => length + value.length, 0) > READ_LIMITS.list) throw new Skip("too_many_dates");
+  return properties.flatMap((property) => stampsOf(property, zoneNamed));
 }
 
 /** `{start, length}` as one VEVENT states them. Either may be missing. */
