@@ -14,7 +14,7 @@ export function toRefusal(error) {
 }
 
 /** The route as it was declared, such as /v1/events/:id, which holds nothing that the user sent. */
-export const routePattern = (req) => `${req.method} ${req.route?.path ?? "(no route)"}`;
+const routePattern = (req) => `${req.method} ${req.route?.path ?? "(no route)"}`;
 
 export function refuseUnknown() {
   throw refusal("not_found");

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { SavedEvent } from "../schemas/event.js";
 import { Id, Nothing, Query, Tastes } from "../schemas/fields.js";
 
-export const Person = z.object({ id: Id, nickname: z.string() });
+const Person = z.object({ id: Id, nickname: z.string() });
 
 export const Contacts = z.object({ friends: z.array(Person), incoming: z.array(Person), outgoing: z.array(Person) });
 

@@ -15,7 +15,7 @@ const Seq = z.coerce
   .min(0)
   .max(2 ** 31 - 1);
 
-export const PlanMember = z.object({
+const PlanMember = z.object({
   user_id: Id,
   nickname: z.string(),
   state: z.enum(MEMBER_STATES),
@@ -23,7 +23,7 @@ export const PlanMember = z.object({
   responded_at: Instant.nullable(),
 });
 
-export const Proposal = z.object({
+const Proposal = z.object({
   id: Id,
   author_id: Id,
   kind: z.enum(PROPOSAL_KINDS),

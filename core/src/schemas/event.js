@@ -8,7 +8,7 @@ export const SUMMARY_KINDS = ["model", "extract"];
 
 export const Source = z.object({ name: z.string(), url: z.string().nullable(), licence: z.string().nullable() });
 
-export const Rank = z.object({ score: z.number(), mood: z.number(), taste: z.number(), time: z.number() });
+const Rank = z.object({ score: z.number(), mood: z.number(), taste: z.number(), time: z.number() });
 
 export const Event = z.object({
   id: Id,

@@ -1,9 +1,10 @@
 import { boolean, doublePrecision, index, integer, jsonb, pgEnum, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+import { EVENT_STATUSES, LANGUAGES, SUMMARY_KINDS } from "#core";
 import { instant, partOf, randomId } from "./columns.js";
 
-export const language = pgEnum("language", ["it", "en"]);
-export const eventStatus = pgEnum("event_status", ["active", "changed", "cancelled", "expired"]);
-export const summaryKind = pgEnum("summary_kind", ["model", "extract"]);
+export const language = pgEnum("language", LANGUAGES);
+export const eventStatus = pgEnum("event_status", EVENT_STATUSES);
+export const summaryKind = pgEnum("summary_kind", SUMMARY_KINDS);
 
 export const cities = pgTable("cities", {
   id: text().primaryKey(),

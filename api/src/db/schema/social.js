@@ -1,14 +1,14 @@
 import { sql } from "drizzle-orm";
 import { bigserial, check, customType, index, integer, pgEnum, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
-import { LIMITS } from "#core";
+import { LIMITS, MEMBER_STATES, PLAN_STATUSES, PROPOSAL_KINDS } from "#core";
 import { profiles } from "./accounts.js";
 import { events } from "./catalogue.js";
 import { instant, partOf, randomId, stamp } from "./columns.js";
 
 export const friendshipStatus = pgEnum("friendship_status", ["pending", "accepted", "declined"]);
-export const planStatus = pgEnum("plan_status", ["open", "confirmed", "cancelled"]);
-export const memberState = pgEnum("member_state", ["invited", "accepted", "declined", "removed"]);
-export const proposalKind = pgEnum("proposal_kind", ["time", "place", "note"]);
+export const planStatus = pgEnum("plan_status", PLAN_STATUSES);
+export const memberState = pgEnum("member_state", MEMBER_STATES);
+export const proposalKind = pgEnum("proposal_kind", PROPOSAL_KINDS);
 
 const lengthUpTo = (name, column, max) => check(name, sql`char_length(${column}) between 1 and ${sql.raw(String(max))}`);
 
