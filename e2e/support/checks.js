@@ -1,21 +1,9 @@
 // A page changes in its own time, so every check on it waits for its condition.
 import fs from "node:fs/promises";
 import { createRequire } from "node:module";
+import { eventually, WAIT_MS } from "../../api/test/support/eventually.js";
 
-export const WAIT_MS = 30_000;
-
-/** Repeats `check`, which holds `expect` calls, until it passes or the wait is over. */
-export async function eventually(check) {
-  const deadline = Date.now() + WAIT_MS;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 100));
-    }
-  }
-}
+export { eventually, WAIT_MS };
 
 /** `expect` that reads its value again until the matcher passes: `await soon(() => page.url()).toBe(address)`. */
 export function soon(read) {

@@ -1,7 +1,8 @@
 import { sql } from "drizzle-orm";
 import { LIMITS, Message } from "#core";
+import { eventually } from "../support/eventually.js";
 import { CLOCK } from "../support/settings.js";
-import { befriend, connect, eventually, NOBODY, planWith, refused, startSocial } from "./support.js";
+import { befriend, connect, NOBODY, planWith, refused, startSocial } from "./support.js";
 
 let api;
 beforeAll(async () => (api = await startSocial()));

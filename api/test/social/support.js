@@ -1,5 +1,4 @@
 import { once } from "node:events";
-import { setTimeout as sleep } from "node:timers/promises";
 import { io } from "socket.io-client";
 import { startSession } from "../../src/db/queries/sessions.js";
 import { createAccount } from "../../src/db/queries/accounts.js";
@@ -33,18 +32,6 @@ export async function eventsOf(member) {
   return Object.fromEntries(events.map((event) => [event.source_id, event]));
 }
 
-/** Repeats an assertion until it holds. */
-export async function eventually(assertion) {
-  for (let tries = 0; tries < 500; tries++, await sleep(20)) {
-    try {
-      return await assertion();
-    } catch {
-      // The last try, below, reports the failure.
-    }
-  }
-  return assertion();
-}
-
 const open = new Set();
 
 export function closeSockets() {
@@ -60,7 +47,8 @@ export async function connect({ url, token }) {
   socket.onAny((name, payload) => events.push({ name, payload }));
   await new Promise((connected, failed) => socket.on("connect", connected).on("connect_error", failed));
   const heard = (name) => events.filter((event) => event.name === name).map((event) => event.payload);
-  const ask = (name, payload) => socket.emitWithAck(name, payload);
+  // A closed socket would hold the event back for a reconnection, and never answer.
+  const ask = (name, payload) => (socket.connected ? socket.emitWithAck(name, payload) : Promise.reject(new Error("The socket is closed.")));
   return {
     socket,
     heard,

@@ -1,8 +1,9 @@
 import { LIMITS } from "#core";
 import { clientFor } from "../support/client.js";
 import { administer, onPostgres } from "../support/databases.js";
+import { eventually } from "../support/eventually.js";
 import { newProduct } from "../support/product.js";
-import { closeSockets, connect, eventsOf, eventually, LISTINGS, planWith, refused } from "./support.js";
+import { closeSockets, connect, eventsOf, LISTINGS, planWith, refused } from "./support.js";
 
 (onPostgres ? describe : describe.skip)("two servers on one PostgreSQL database", () => {
   let product, here, there, ada, events;
@@ -70,11 +71,14 @@ import { closeSockets, connect, eventsOf, eventually, LISTINGS, planWith, refuse
     const database = new URL(product.env.DATABASE_URL).pathname.slice(1);
     await administer(`select pg_terminate_backend(pid) from pg_stat_activity where datname = '${database}' and usename = current_user`);
     await Promise.all([adas.closed(), guests.closed()]);
+    // A server that is still coming back cuts its sockets again, so each try takes new ones. A message may arrive during a later try.
+    const readers = [];
     await eventually(async () => {
       const [sender, reader] = [await connect(ada), await connect(guest)];
+      readers.push(reader);
       await sender.say(plan, "Di nuovo qui");
       await reader.settled();
-      expect(reader.bodies()).toContain("Di nuovo qui");
+      expect(readers.flatMap((each) => each.bodies())).toContain("Di nuovo qui");
     });
   });
 
