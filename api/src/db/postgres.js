@@ -4,6 +4,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { UserError } from "../errors.js";
 import { createAnnouncements } from "./announcements.js";
+import { withConnection } from "./connections.js";
 
 const ignore = () => {};
 
@@ -13,18 +14,8 @@ export async function openPostgres(url, migrationsFolder) {
   // A connection that breaks fails the query that is using it. Unheard, the same error would also end the process.
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
 
-  // Drizzle's own pooled transaction keeps the connection when BEGIN fails.
-  async function withConnection(work) {
-    const client = await pool.connect();
-    try {
-      return await work(client);
-    } finally {
-      client.release();
-    }
-  }
-
   const withLock = (take, name, work) =>
-    withConnection(async (client) => {
+    withConnection(pool, async (client) => {
       const { rows } = await client.query(`SELECT ${take}(hashtext($1)) AS taken`, [name]);
       if (rows[0].taken === false) return false;
       try {
@@ -46,7 +37,7 @@ export async function openPostgres(url, migrationsFolder) {
   const announcements = createAnnouncements(connection);
   return {
     pool,
-    transaction: (work) => withConnection((client) => drizzle(client).transaction(work)),
+    shared: true,
     listen: announcements.listen,
     caughtUp: announcements.caughtUp,
     ifFree: (name, work) => withLock("pg_try_advisory_lock", name, () => work()),

@@ -15,7 +15,7 @@ const SOCKETS_PER_USER = 20;
 export async function startRealtime(context) {
   const { config, db, log, authenticate } = context;
   const io = new Server({ serveClient: false, maxHttpBufferSize: LIMITS.bodyBytes, connectTimeout: 10_000 });
-  if (db.pool) await joinCluster(io, context);
+  if (db.shared) await joinCluster(io, context);
   const stopNews = await relayNews(io, db);
   const handshakes = localLimit(config, HANDSHAKES_PER_ADDRESS);
   const events = localLimit(config, EVENTS_PER_USER);
