@@ -4,9 +4,10 @@ import { candidateOf, rankerOf, requireExplicit } from "./ranking.js";
 import { isAfterMidnight, isOnDay, isWithdrawn } from "./schedule.js";
 
 function lineUpOf(candidates, day, now) {
-  const onDay = candidates.filter(({ schedule }) => isOnDay(schedule, day, now));
-  const smallHours = candidates.filter(({ schedule }) => isAfterMidnight(schedule, day));
-  const byMood = (list) => new Map([null, ...MOOD_IDS].map((mood) => [mood, rankerOf(list, { day, now, mood })]));
+  const numbers = [...candidates.keys()];
+  const onDay = numbers.filter((number) => isOnDay(candidates[number].schedule, day, now));
+  const smallHours = numbers.filter((number) => isAfterMidnight(candidates[number].schedule, day));
+  const byMood = (some) => new Map([null, ...MOOD_IDS].map((mood) => [mood, rankerOf(candidates, some, { day, now, mood })]));
   const [rankers, lateRankers] = [byMood(onDay), byMood(smallHours)];
   return { listed: new Set(onDay), mood_counts: Object.fromEntries(MOOD_IDS.map((id) => [id, rankers.get(id).size])), rankers, lateRankers };
 }
@@ -16,7 +17,7 @@ export function agendaOf(candidates) {
   const moments = [-Infinity, ...candidates.flatMap(({ schedule }) => [schedule.startsAt, schedule.until]), Infinity].sort((a, b) => a - b);
   let kept = null;
 
-  /** The set of candidates `listed` on a day, and its `mood_counts`. */
+  /** The numbers, in `candidates`, of the events `listed` on a day, and its `mood_counts`. */
   function on(day, now) {
     if (!kept || now < kept.from || now >= kept.until) {
       const next = moments.findIndex((moment) => moment > now);
@@ -26,7 +27,7 @@ export function agendaOf(candidates) {
     return kept.days.get(day);
   }
 
-  /** The day's list and its "After midnight" strip as `{candidate, rank}`, and the list's size under each Mood. */
+  /** The day's list and its "After midnight" strip as `{candidate, number, rank}`, and the list's size under each Mood. */
   function rank(choices) {
     requireExplicit(choices);
     const { rankers, lateRankers, mood_counts } = on(choices.day, choices.now);

@@ -7,7 +7,6 @@ export const RANK_WEIGHTS = { mood: 0.5, taste: 0.3, time: 0.2 };
 export const SAVES_FOR_BONUS = 3;
 export const SAVES_BONUS = 0.2;
 const NEUTRAL = 0.5;
-const SCORE_STEPS = 1e6;
 
 /** All that may be known of a person when ranking. `mood` is a Mood id or null, and `now` is an instant. */
 export const CHOICE_NAMES = ["day", "now", "mood", "tastes", "savesByCategory"];
@@ -46,41 +45,39 @@ const timeTerm = ({ schedule }, { day, now }) => (isInProgress(schedule, day, no
 
 function rankOf(mood, taste, time) {
   const score = RANK_WEIGHTS.mood * mood + RANK_WEIGHTS.taste * taste + RANK_WEIGHTS.time * time;
-  return { score: Math.round(score * SCORE_STEPS) / SCORE_STEPS, mood, taste, time };
+  return { score: Math.round(score * 1e6) / 1e6, mood, taste, time };
 }
 
 /** Of two candidates with one score, the earlier start comes first, and then the id decides. */
 export const compareTied = (a, b) => a.tieTime - b.tieTime || (a.id < b.id ? -1 : Number(a.id > b.id));
 
 /**
- * Does the part of ranking that is the same for everyone, given a `{day, now, mood}`. With a Mood picked, only the events listed
- * under it remain. The result's `rank({tastes, savesByCategory})` gives `{candidate, rank}` in order.
+ * Does the part of ranking that is the same for everyone, for the `candidates` at some `numbers` and a `{day, now, mood}`. With a Mood
+ * picked, only the events listed under it remain. The result's `rank({tastes, savesByCategory})` gives `{candidate, number, rank}` in order.
  */
-export function rankerOf(candidates, occasion) {
-  const tied = candidates.filter(({ moods }) => !occasion.mood || moods[occasion.mood] >= MOOD_THRESHOLD).sort(compareTied);
-  // Events that are alike in all three terms are scored once.
+export function rankerOf(candidates, numbers, occasion) {
+  const suiting = numbers.filter((number) => !occasion.mood || candidates[number].moods[occasion.mood] >= MOOD_THRESHOLD);
+  const tied = suiting.sort((a, b) => compareTied(candidates[a], candidates[b]));
+  // Events that are alike in all three terms are of one kind, which is scored once.
   const kindsByName = new Map();
-  const kindAt = tied.map((candidate) => {
-    const [mood, time] = [moodTerm(candidate, occasion), timeTerm(candidate, occasion)];
-    const name = `${mood} ${time} ${[...candidate.tasteKeys].sort()}`;
-    if (!kindsByName.has(name)) kindsByName.set(name, { number: kindsByName.size, candidate, mood, time });
-    return kindsByName.get(name).number;
+  const kindAt = tied.map((number) => {
+    const { category, tasteKeys } = candidates[number];
+    const [mood, time] = [moodTerm(candidates[number], occasion), timeTerm(candidates[number], occasion)];
+    const name = `${mood} ${time} ${[...tasteKeys].sort()}`;
+    if (!kindsByName.has(name)) kindsByName.set(name, { at: kindsByName.size, category, tasteKeys, mood, time });
+    return kindsByName.get(name).at;
   });
   const kinds = [...kindsByName.values()];
-  const size = tied.length;
 
+  // The events are in the order of ties already, so dealing them into one pile for each score sorts them.
   function rank(choices) {
-    const ranks = kinds.map(({ candidate, mood, time }) => rankOf(mood, tasteTerm(candidate, choices), time));
-    // One number holds both the score and the place among ties, so the sort is native and calls no comparison.
-    const keys = new Float64Array(size);
-    for (let place = 0; place < size; place++) keys[place] = Math.round((1 - ranks[kindAt[place]].score) * SCORE_STEPS) * size + place;
-    keys.sort();
-    return tied.map((_, at) => {
-      const place = keys[at] - Math.floor(keys[at] / size) * size;
-      return { candidate: tied[place], rank: ranks[kindAt[place]] };
-    });
+    const ranks = kinds.map((kind) => rankOf(kind.mood, tasteTerm(kind, choices), kind.time));
+    const piles = new Map();
+    const pileOf = ranks.map(({ score }) => piles.get(score) ?? piles.set(score, []).get(score));
+    tied.forEach((number, at) => pileOf[kindAt[at]].push({ candidate: candidates[number], number, rank: ranks[kindAt[at]] }));
+    return [].concat(...[...piles.values()].sort((a, b) => b[0].rank.score - a[0].rank.score));
   }
-  return { size, rank };
+  return { size: tied.length, rank };
 }
 
 /**

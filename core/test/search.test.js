@@ -17,8 +17,7 @@ const events = [
   listed("show", "Sguardi", { category: "exhibition", description_en: "Portraits in black and white" }),
   listed("monster", "Il mostro della palude", { category: "theatre" }),
 ];
-const entries = events.map((each) => [candidateOf(each), searchTermsOf(each)]);
-const [agenda, index] = [agendaOf(entries.map(([candidate]) => candidate)), buildSearchIndex(entries)];
+const [agenda, index] = [agendaOf(events.map(candidateOf)), buildSearchIndex(events.map(searchTermsOf))];
 const search = (query, overrides) => searchDay(agenda, index, query, choices(overrides));
 const found = (query, overrides) => search(query, overrides).map(({ candidate, match }) => `${candidate.id} ${match}`);
 

@@ -16,5 +16,5 @@ export function entryOf(row) {
 
 export function cityOf(entries) {
   let index;
-  return { agenda: agendaOf(entries), searchIndex: () => (index ??= buildSearchIndex(entries.map((entry) => [entry, entry.terms]))) };
+  return { agenda: agendaOf(entries), searchIndex: () => (index ??= buildSearchIndex(entries.map(({ terms }) => terms))) };
 }

@@ -7,10 +7,13 @@ import { asciiJson } from "../ascii-json.js";
 export const choicesOf = ({ tastes, savesByCategory }, { day, mood = null }, now) => ({ day, now, mood, tastes, savesByCategory });
 
 function eventsJson(ranked, language) {
+  // Events of one kind share their rank.
+  const endings = new Map();
   let json = "";
   for (const { candidate, rank, match, words } of ranked) {
+    if (!endings.has(rank)) endings.set(rank, `,"rank":${JSON.stringify(rank)}}`);
     const found = match ? `,"match":"${match}","matched_words":${asciiJson(words)}` : "";
-    json += `${json && ","}${candidate.openJson[language]}${found},"rank":{"score":${rank.score},"mood":${rank.mood},"taste":${rank.taste},"time":${rank.time}}}`;
+    json += `${json && ","}${candidate.openJson[language]}${found}${endings.get(rank)}`;
   }
   return `[${json}]`;
 }

@@ -3,38 +3,39 @@ import { isKnownWord, readQuery, stemsFor } from "./query.js";
 import { stem } from "./words.js";
 
 export { searchTermsOf } from "./terms.js";
+export { fold } from "./words.js";
 
 const SHORTEST_START = 3;
 const SHORTEST_MISSPELLING = 4;
 const LONG_WORD = 8;
 
-/** Indexes `[candidate, terms]` pairs, where `terms` comes from `searchTermsOf`. */
-export function buildSearchIndex(entries) {
+/** Takes the `searchTermsOf` each of an agenda's candidates, in their order. The `holders` of a stem are their numbers. */
+export function buildSearchIndex(termsOfEach) {
   const byStem = new Map();
   const byWord = new Map();
   const spellings = new SearchableMap();
   const holders = (itsStem) => byStem.get(itsStem) ?? [];
-  for (const [candidate, terms] of entries) {
+  for (const [number, terms] of termsOfEach.entries()) {
     for (const word of terms.split(" ")) {
       if (!byWord.has(word)) {
         const itsStem = stem(word);
         byWord.set(word, byStem.set(itsStem, holders(itsStem)).get(itsStem));
         spellings.set(word, true);
       }
-      byWord.get(word).push(candidate);
+      byWord.get(word).push(number);
     }
   }
   return { holders, spellings };
 }
 
-// Each way of finding a word gives `[candidates, the word to show]` pairs.
+// Each way of finding a word gives `[holders, the word to show]` pairs.
 function exactly({ holders }, { typed, word, stems, parts }, query) {
   // "Sala borsa" finds Salaborsa.
   const compounds = query.flatMap((other) => (other.word === word ? [] : [word + other.word, other.word + word]));
   const found = [...stems, ...compounds.map(stem)].map((each) => [holders(each), typed]);
   if (!parts) return found;
   const [first, ...others] = parts.map((part) => new Set(holders(stem(part))));
-  return [...found, [[...first].filter((candidate) => others.every((other) => other.has(candidate))), typed]];
+  return [...found, [[...first].filter((number) => others.every((other) => other.has(number))), typed]];
 }
 
 /** One wrong letter, or two in a long word; two letters swapped; or the start of a word. "Wine" is no slip for "fine". */
@@ -51,11 +52,11 @@ function nearly({ holders, spellings }, { word }) {
 function collect(index, words, find, listed) {
   const matched = new Map();
   words.forEach((word, at) => {
-    for (const [candidates, shown] of find(index, word, words)) {
-      for (const candidate of candidates) {
-        if (!listed.has(candidate)) continue;
-        if (!matched.has(candidate)) matched.set(candidate, []);
-        matched.get(candidate)[at] ??= shown;
+    for (const [holders, shown] of find(index, word, words)) {
+      for (const number of holders) {
+        if (!listed.has(number)) continue;
+        if (!matched.has(number)) matched.set(number, []);
+        matched.get(number)[at] ??= shown;
       }
     }
   });
@@ -72,8 +73,8 @@ export function searchDay(agenda, index, query, choices) {
   const exact = collect(index, words, exactly, listed);
   const matched = exact.size ? exact : collect(index, words, nearly, listed);
   const groups = { all: [], some: [], near: [] };
-  for (const { candidate, rank } of agenda.rank({ ...choices, mood: null }).events) {
-    const found = matched.get(candidate)?.filter(Boolean);
+  for (const { candidate, number, rank } of agenda.rank({ ...choices, mood: null }).events) {
+    const found = matched.get(number)?.filter(Boolean);
     if (!found) continue;
     const match = exact.size ? (found.length === words.length ? "all" : "some") : "near";
     groups[match].push({ candidate, rank, match, words: found.filter((word, at) => found.indexOf(word) === at) });
