@@ -2,6 +2,7 @@ import fs from "node:fs";
 import { jest } from "@jest/globals";
 import { readConfig } from "../../src/config.js";
 import { createAccount } from "../../src/db/queries/accounts.js";
+import { countHit } from "../../src/db/queries/rate-limits.js";
 import { openStorage } from "../../src/storage.js";
 import { clientFor } from "../support/client.js";
 import { newDatabase, onPostgres } from "../support/databases.js";
@@ -60,10 +61,15 @@ test("a database that cannot be reached is named, and its password is not", asyn
   expect(stderr).toMatch(/^The database at DATABASE_URL could not be opened: .*ECONNREFUSED/);
 });
 
-test("the embedded database syncs a commit to the disk before it returns", async () => {
+test("the embedded database syncs a commit to the disk before it returns, but not a count of tries", async () => {
   const db = await openStorage(readConfig(await newDatabase({ embedded: true })));
   const fsync = jest.spyOn(fs, "fsyncSync");
   await db.asAccounts((tx) => createAccount(tx, { email: "anna@example.org" }));
+  expect(fsync).toHaveBeenCalled();
+  fsync.mockClear();
+  await db.asAccounts((tx) => countHit(tx, "key", 1000));
+  expect(fsync).not.toHaveBeenCalled();
+  await db.asAccounts((tx) => createAccount(tx, { email: "bruno@example.org" }));
   expect(fsync).toHaveBeenCalled();
   fsync.mockRestore();
   await db.close();

@@ -1,3 +1,4 @@
+import { jest } from "@jest/globals";
 import { sql } from "drizzle-orm";
 import { LIMITS } from "#core";
 import { befriend, connect, NOBODY, planWith, refused, startSocial } from "./support.js";
@@ -172,4 +173,12 @@ it("limits friends and outgoing requests together, for asking and for accepting"
   expect(await popular.try.requestFriend({ user_id: other.id })).toMatchObject(refused(409, "too_many_friends"));
   expect(await popular.try.answerFriend({ user_id: asker.id, status: "accepted" })).toMatchObject(refused(409, "too_many_friends"));
   expect([await other.listFriends(), (await asker.listFriends()).friends]).toEqual([NO_CONTACTS, []]);
+});
+
+it("holds to the limit on friends when requests are sent together", async () => {
+  const limit = jest.replaceProperty(LIMITS, "friends", 2);
+  const [ada, ...others] = await api.people(7);
+  await Promise.all(others.map(({ id }) => ada.try.requestFriend({ user_id: id })));
+  limit.restore();
+  expect((await ada.listFriends()).outgoing).toHaveLength(2);
 });

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { LIMITS, Plan } from "#core";
+import { Event, LIMITS, Plan } from "#core";
 import { listing, TODAY } from "../support/settings.js";
 import { befriend, connect, eventsOf, LISTINGS, NOBODY, planWith, refused, startSocial } from "./support.js";
 
@@ -16,6 +16,7 @@ it("starts with the owner as its one accepted member", async () => {
   expect(plan).toMatchObject({ title: "<b>Venerdì</b>", status: "open", owner_id: owner.id, event: { id: jazz.id }, proposals: [], unread: 0 });
   expect(plan.members).toMatchObject([{ user_id: owner.id, nickname: owner.nickname, state: "accepted" }]);
   expect(Plan.parse(plan)).toEqual(plan);
+  expect(plan.event).toEqual(Event.parse(jazz));
   expect(await owner.listPlans()).toEqual({ plans: [plan] });
 });
 

@@ -1,3 +1,4 @@
+import { jest } from "@jest/globals";
 import { sql } from "drizzle-orm";
 import { LIMITS } from "#core";
 import { listing } from "../support/settings.js";
@@ -50,7 +51,9 @@ describe("proposals", () => {
     const plan = await planWith(jazz, owner);
     const note = (value) => owner.try.addProposal({ ...plan, kind: "note", value });
     expect(await note("x".repeat(LIMITS.proposal + 1))).toMatchObject(refused(400, "bad_proposal"));
+    const limit = jest.replaceProperty(LIMITS, "proposals", 8);
     const replies = await Promise.all(Array.from({ length: LIMITS.proposals + 1 }, () => note("🎷".repeat(LIMITS.proposal))));
+    limit.restore();
     expect(replies.filter((reply) => !reply.ok)).toMatchObject([refused(409, "too_many_proposals")]);
   });
 

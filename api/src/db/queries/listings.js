@@ -1,6 +1,7 @@
 // What an import reads and writes. Rows travel as one JSON parameter a batch, which is several times as fast as a parameter a value.
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { getTableColumns, sql } from "drizzle-orm";
+import { isInstant } from "../schema/columns.js";
 import { events } from "../schema/index.js";
 import { findEvents } from "./events.js";
 
@@ -21,13 +22,12 @@ const uuids = (ids) => sql`array(select json_array_elements_text(${json(ids)})::
 const COLUMNS = getTableColumns(events);
 const NAMES = Object.keys(COLUMNS);
 const columnsOf = (row) => row.columns;
-const isInstant = (name) => COLUMNS[name].getSQLType().startsWith("timestamp");
 const listOf = (names, write = (name) => name) => sql.raw(names.map(write).join(", "));
 
 /** A subquery that gives these columns of `rows`, whose instants are milliseconds. */
 function given(rows, names) {
-  const values = listOf(names, (name) => (isInstant(name) ? `to_timestamp(${name} / 1000) as ${name}` : name));
-  const types = listOf(names, (name) => `${name} ${isInstant(name) ? "float8" : COLUMNS[name].getSQLType()}`);
+  const values = listOf(names, (name) => (isInstant(COLUMNS[name]) ? `to_timestamp(${name} / 1000) as ${name}` : name));
+  const types = listOf(names, (name) => `${name} ${isInstant(COLUMNS[name]) ? "float8" : COLUMNS[name].getSQLType()}`);
   return sql`(select ${values} from json_to_recordset(${json(rows)}) as given(${types})) as given`;
 }
 
@@ -49,7 +49,7 @@ const COMPARED_COLUMNS = [
 /** Every row of a city, with the columns that comparing and merging need. `home_id` is the id that its listing was first given. */
 export async function findListings(tx, city) {
   const { rows } = await tx.execute(sql`select coalesce(json_agg(id), '[]') as ids from events where city_id = ${city}`);
-  const columns = listOf(COMPARED_COLUMNS, (name) => (isInstant(name) ? `round(date_part('epoch', ${name}) * 1000) as ${name}` : name));
+  const columns = listOf(COMPARED_COLUMNS, (name) => (isInstant(COLUMNS[name]) ? `round(date_part('epoch', ${name}) * 1000) as ${name}` : name));
   const home = sql`coalesce((select home_id from swapped_events where event_id = events.id), id) as home_id`;
   const listings = [];
   await inBatches(rows[0].ids, READ_BATCH, async (ids) => {

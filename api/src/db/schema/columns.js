@@ -8,6 +8,8 @@ export const instant = customType({
   fromDriver: (text) => Date.parse(text),
 });
 
+export const isInstant = (column) => column.getSQLType?.().startsWith("timestamp");
+
 export const stamp = () =>
   instant()
     .notNull()
