@@ -1,7 +1,8 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { italianIso } from "#core";
-import { events, profiles, savedEvents, tastePreferences } from "../schema/index.js";
-import { cardOf, eventColumns, toEvent } from "./events.js";
+import { savedEvents, tastePreferences } from "../schema/index.js";
+import { cardOf, eventJson, toEvent } from "./events.js";
+import { rowsOf } from "./rows.js";
 
 export const tastesOf = (userId) => sql`(select coalesce(jsonb_object_agg(key, weight), '{}') from taste_preferences where user_id = ${userId})`;
 
@@ -10,15 +11,12 @@ export async function findChoices(tx, userId) {
   const savesByCategory = sql`(
     select coalesce(jsonb_object_agg(category, saves), '{}')
     from (select category, count(*) as saves from saved_events join events on events.id = event_id where user_id = ${userId} group by category) as counted)`;
-  const [choices] = await tx
-    .select({ language: profiles.language, tastes: tastesOf(userId), savesByCategory })
-    .from(profiles)
-    .where(eq(profiles.id, userId));
-  return choices;
+  const statement = sql`select language, ${tastesOf(userId)} as tastes, ${savesByCategory} as "savesByCategory" from profiles where id = ${userId}`;
+  return (await rowsOf(tx, statement))[0];
 }
 
 /** One user's changes take turns, so that two devices can neither interleave them nor pass a limit together. */
-export const takeTurn = (tx, userId) => tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.id, userId)).for("no key update");
+export const takeTurn = (tx, userId) => tx.execute(sql`select from profiles where id = ${userId} for no key update`);
 
 export async function replaceTastes(tx, userId, tastes) {
   await takeTurn(tx, userId);
@@ -27,15 +25,12 @@ export async function replaceTastes(tx, userId, tastes) {
   if (rows.length) await tx.insert(tastePreferences).values(rows);
 }
 
+const SAVED_EVENT = sql.raw(eventJson("saved_events.event_id"));
+
 /** A user's saved Events, the latest save first. */
 export async function findSaves(tx, userId, language) {
-  const rows = await tx
-    .select({ ...eventColumns, saved_at: savedEvents.saved_at })
-    .from(savedEvents)
-    .innerJoin(events, eq(events.id, savedEvents.event_id))
-    .where(eq(savedEvents.user_id, userId))
-    .orderBy(desc(savedEvents.saved_at));
-  return rows.map((row) => ({ ...toEvent(row, language), saved_at: italianIso(row.saved_at) }));
+  const rows = await rowsOf(tx, sql`select ${SAVED_EVENT} as event, saved_at from saved_events where user_id = ${userId} order by saved_at desc`);
+  return rows.map(({ event, saved_at }) => ({ ...toEvent(event, language), saved_at: italianIso(Date.parse(saved_at)) }));
 }
 
 export const countSaves = (tx, userId) => tx.$count(savedEvents, eq(savedEvents.user_id, userId));

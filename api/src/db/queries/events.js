@@ -1,15 +1,24 @@
-import { and, eq, getTableColumns, gt, inArray, isNotNull, isNull, lt, notInArray, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, isNotNull, isNull, lt, notInArray, sql } from "drizzle-orm";
 import { excerpt, italianIso, WITHDRAWN_STATUSES } from "#core";
+import { isInstant } from "../schema/columns.js";
 import { events, sources } from "../schema/index.js";
+import { rowsOf } from "./rows.js";
 
 const { occurrence, merged_into, missed_reads, fingerprint, ...shown } = getTableColumns(events);
+const SHOWN = Object.entries(shown).map(([name, column]) => (isInstant(column) ? `round(date_part('epoch', ${name}) * 1000) as ${name}` : name));
 
-/** Select these from `events`, and pass each row to `toEvent`. */
-export const eventColumns = {
-  ...shown,
-  moods: sql`(select coalesce(jsonb_object_agg(mood_id, score), '{}') from event_moods where event_id = events.id)`,
-  summaries: sql`(select coalesce(jsonb_agg(jsonb_build_object('language', language, 'text', text, 'kind', kind)), '[]') from event_summaries where event_id = events.id)`,
-};
+/**
+ * SQL for the row that `toEvent` takes, of the event whose id the SQL expression `id` gives. It is one JSON value, since building and
+ * reading a query of thirty columns takes longer than running it.
+ */
+export const eventJson = (id) => `(
+  select to_json(event) from (
+    select ${SHOWN.join(", ")},
+      (select coalesce(jsonb_object_agg(mood_id, score), '{}') from event_moods where event_id = events.id) as moods,
+      (select coalesce(json_agg(summary), '[]') from (select language, text, kind from event_summaries where event_id = events.id) as summary) as summaries
+    from events where events.id = ${id}) as event)`;
+
+const WANTED_EVENT = sql.raw(eventJson("wanted.id"));
 
 const isoOrNull = (instant) => (instant === null ? null : italianIso(instant));
 
@@ -48,16 +57,14 @@ export const countListedEvents = (tx, city, window) => tx.$count(events, listedI
 /** The id of the card that stands for an event, which is its own unless it was merged into a duplicate. */
 export const cardOf = (id) => sql`card_of(${id})`;
 
-export const findCard = async (tx, id) =>
-  (
-    await tx
-      .select(eventColumns)
-      .from(events)
-      .where(eq(events.id, cardOf(id)))
-  )[0];
+/** A row for `toEvent`, or null. */
+export const findCard = async (tx, id) => (await rowsOf(tx, sql`select ${WANTED_EVENT} as event from ${cardOf(id)} as wanted(id)`))[0].event;
 
 /** Rows for `toEvent`, whatever their status. */
-export const findEvents = (tx, ids) => tx.select(eventColumns).from(events).where(inArray(events.id, ids));
+export async function findEvents(tx, ids) {
+  const rows = await rowsOf(tx, sql`select ${WANTED_EVENT} as event from unnest(${sql.param(ids)}::uuid[]) as wanted(id)`);
+  return rows.flatMap(({ event }) => event ?? []);
+}
 
 export const findSources = (tx) =>
   tx

@@ -1,17 +1,8 @@
 // Plans as the API gives them. Run these as a member: the policies leave an invitee with nothing but their seat.
 import { sql } from "drizzle-orm";
-import { PgDialect } from "drizzle-orm/pg-core";
 import { italianIso, tallyVotes } from "#core";
-import { isInstant } from "../schema/columns.js";
-import { eventColumns, toEvent } from "./events.js";
+import { eventJson, toEvent } from "./events.js";
 import { rowsOf } from "./rows.js";
-
-const inMilliseconds = (column) => (isInstant(column) ? sql`round(extract(epoch from ${column}) * 1000)` : column);
-const eventFields = Object.entries(eventColumns).map(([name, column]) => sql`${inMilliseconds(column)} as ${sql.identifier(name)}`);
-// Written out once, since building a query of this many columns costs a fifth of the call.
-const EVENT_FIELDS = new PgDialect().sqlToQuery(sql.join(eventFields, sql`, `)).sql;
-
-const eventJson = (id) => `(select to_json(event) from (select ${EVENT_FIELDS} from events where events.id = ${id}) as event)`;
 
 const CONTENTS = sql.raw(`
   select owner_id, event_id, status, created_at, updated_at, last_seq, ${eventJson("plans.event_id")} as event,

@@ -1,4 +1,5 @@
 // Finds known phrases in a text, in one pass. Case, accents and apostrophes make no difference.
+import { fold } from "#core/search";
 
 export const FULL_STOP = ".";
 export const COMMA = ",";
@@ -8,7 +9,6 @@ const LINKS = /(?:https?:\/\/|www\.)\S+/g;
 // A dot after one letter is an initial ("via G. Verdi"), and one before a digit is part of a time or a price. "5 - 9" is a range.
 const TOKENS = /[a-z]+|\d+|,|[|!?;\n•]|(?<!\b[a-z])\.(?!\d)|(?<!\d)\s[-–—]\s|\s[-–—]\s(?!\d)/g;
 
-const fold = (text) => text.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
 const isWord = (token) => token[0] >= "0" && token[0] <= "z" && !";?".includes(token[0]);
 
 /** The words and numbers of a text, with COMMA and FULL_STOP where a clause or a sentence ends. */
