@@ -1,5 +1,5 @@
 import { button, card } from "./support/discover.js";
-import { accessViolations, screenshot, seen, setOffline, soon, startProduct } from "./support/index.js";
+import { accessViolations, expectAccessible, screenshot, seen, setOffline, soon, startProduct } from "./support/index.js";
 import { WEEK } from "./support/listings.js";
 
 let product;
@@ -15,14 +15,16 @@ const WORDS = {
 async function smallControls(page) {
   const controls = ["button", "link", "switch", "radio", "tab"].map((role) => page.getByRole(role)).reduce((all, more) => all.or(more));
   return controls.evaluateAll((nodes) =>
-    nodes.filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 44 || !node.ariaLabel).map((node) => node.outerHTML.slice(0, 120)),
+    nodes
+      .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 44 || !(node.ariaLabel ?? node.textContent))
+      .map((node) => node.outerHTML.slice(0, 120)),
   );
 }
 
 /** Text that runs past the screen's edge, outside the rows that scroll sideways. */
 const spillingText = (page) =>
   page.evaluate(() =>
-    [...document.querySelectorAll('[dir="auto"]')]
+    [...document.querySelectorAll(".plain-text")]
       .filter((node) => !node.closest('[role="group"], [aria-hidden="true"]') && node.getBoundingClientRect().right > innerWidth + 1)
       .map((node) => node.textContent),
   );
@@ -38,11 +40,12 @@ async function everyState(page, words, check) {
     await page.keyboard.press("Escape");
     await page.getByRole("dialog").waitFor({ state: "detached" });
   }
-  await card(page, "Film della sera").click();
+  // Scrolling to the card folds the header, which would move it from under a click.
+  await card(page, "Film della sera").press("Enter");
   await seen(page, words.why).waitFor();
   await check("detail");
   await page.goBack();
-  await button(page, words.empty).click();
+  await button(page, words.empty).press("Enter");
   await setOffline(page, true);
   await seen(page, words.offline).waitFor();
   await check("empty-offline");
@@ -55,6 +58,15 @@ test.each(["it", "en"])("in %s, axe finds nothing serious, and every control has
     await soon(async () => [state, await accessViolations(page), await smallControls(page)]).toEqual([state, [], []]);
   });
   expect(await page.getAttribute("html", "lang")).toBe(language);
+});
+
+test("a card that the screen's edge cuts is still named by what shows of it", async () => {
+  const page = await product.open(await product.member(), { viewport: { width: 390, height: 600 } });
+  await card(page, "Film della sera").waitFor();
+  for (const top of [100, 130, 160, 190]) {
+    await page.getByTestId("event-list").evaluate((list, to) => (list.scrollTop = to), top);
+    await expectAccessible(page);
+  }
 });
 
 test("at 320 px with text at 200%, nothing runs off the screen", async () => {

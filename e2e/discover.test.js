@@ -181,6 +181,14 @@ test("the detail gives an honest reason, its source and the notice, and survives
   await expectMood(page, null);
 });
 
+test("with no time given, the detail's date leads to the source", async () => {
+  const page = await discover(TALL);
+  await card(page, "Presentazione del libro").click();
+  await page.evaluate(() => void (window.open = (url) => (window.opened = url)));
+  await page.getByRole("link", { name: "Friday 14 May, Time not given · see the source" }).click();
+  await soon(() => page.evaluate(() => window.opened)).toBe("https://example.org/presentazione-del-libro");
+});
+
 test("the question folds away on a scroll, and is back for another city", async () => {
   const page = await discover();
   const moodRowTop = async () => (await button(page, "All Moods").boundingBox()).y;

@@ -129,7 +129,7 @@ test("Why this order? shows the server's numbers, under a Mood and from a search
 
   for (const reason of ["No Mood is picked", "You picked"]) {
     await button(page, "Change the Mood").click();
-    await moodChip(page, mood.label_en).click();
+    await page.getByRole("radio", { name: mood.label_en }).click();
     await page.getByText(reason).waitFor();
   }
   await button(page, "Change the day").click();

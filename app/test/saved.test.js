@@ -18,10 +18,11 @@ test("Upcoming has the soonest first and all that has not ended, and Past the la
     event("just ended", "05-14T20:00", "05-14T22:00"),
     event("tomorrow", "05-15T21:00", "05-15T23:00"),
     event("today, no time", "05-14T00:00", "05-15T00:00", { time_known: false }),
+    event("open show", "03-01T00:00", "05-18T00:00", { time_known: false }),
     event("on now", "05-14T21:00", "05-14T23:00"),
   ];
   expect(idsOf(events)).toEqual([
-    ["upcoming", ["today, no time", "on now", "tomorrow", "cancelled"]],
+    ["upcoming", ["today, no time", "on now", "tomorrow", "open show", "cancelled"]],
     ["past", ["just ended", "last week"]],
   ]);
 });

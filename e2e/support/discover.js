@@ -5,7 +5,7 @@ export const button = (page, name) => page.getByRole("button", { name });
 
 export const moodChip = (page, label) => button(page, new RegExp(`^${label}(, \\d+ event.?)?$`));
 
-export const card = (page, title) => button(page, new RegExp(`^${title},`));
+export const card = (page, title) => button(page, new RegExp(`^${title} `));
 
 export const heart = (page, title) => button(page, `Save: ${title}`);
 

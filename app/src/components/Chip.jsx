@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { colors } from "@/theme/tokens";
 import { Glyph } from "./Glyph";
+import { PlainView } from "./plain";
 import { Text } from "./Text";
 import { toggleState } from "./toggleState";
 import { Touchable } from "./Touchable";
@@ -12,13 +12,13 @@ export function Chip({ label, spokenLabel, icon, tint, count, selected = false, 
     <Touchable
       label={spokenLabel ?? label}
       {...toggleState(selected)}
-      className={`flex-row items-center gap-2 rounded-chip border py-1 pr-3 ${tint ? "pl-1.5" : "pl-3"} ${box} ${className}`}
+      className={`flex-row items-center rounded-chip border py-1 ${tint ? "gap-1.5 pl-1.5 pr-2.5" : "gap-2 px-3"} ${box} ${className}`}
       {...props}
     >
       {icon && (
-        <View className={tint ? "h-8 w-8 items-center justify-center rounded-badge" : ""} style={{ backgroundColor: tint }}>
+        <PlainView className={tint ? "h-7 w-7 items-center justify-center rounded-badge" : ""} style={{ backgroundColor: tint }}>
           <Glyph icon={icon} size={18} color={selected && !tint ? colors.onBand : colors.heading} />
-        </View>
+        </PlainView>
       )}
       <Text variant="label" tone={selected ? "onBand" : "title"} className="shrink">
         {label}

@@ -1,8 +1,11 @@
-import { Children, useEffect, useRef, useState } from "react";
+import { Children, cloneElement, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useReducedMotion } from "./useReducedMotion";
 
-/** A row that scrolls sideways, and brings the child at index `chosen` to its middle. With -1 it goes back to its start. */
+/**
+ * A row that scrolls sideways, and brings the child at index `chosen` to its middle. With -1 it goes back to its start.
+ * Each child passes its `ref` on to a view.
+ */
 export function ChoiceScroller({ chosen, label, className, children }) {
   const scroller = useRef(null);
   const [width, setWidth] = useState(0);
@@ -28,11 +31,7 @@ export function ChoiceScroller({ chosen, label, className, children }) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <View role="group" aria-label={label} className={`flex-row ${className}`}>
-        {Children.map(children, (child, index) => (
-          <View ref={index === chosen ? chosenCell : undefined} collapsable={false}>
-            {child}
-          </View>
-        ))}
+        {Children.map(children, (child, index) => cloneElement(child, { ref: index === chosen ? chosenCell : undefined }))}
       </View>
     </ScrollView>
   );

@@ -14,7 +14,7 @@ const NAMED_DAYS = ["common.today", "common.tomorrow"];
 const SATURDAY = 6;
 const SUNDAY = 0;
 
-function DayButton({ day, index, selected }) {
+function DayButton({ day, index, selected, ref }) {
   const { t } = useTranslation();
   const name = NAMED_DAYS[index] ? t(NAMED_DAYS[index]) : capitalised(dayText(day, "weekday"));
   const weekend = [SATURDAY, SUNDAY].includes(weekdayOf(day));
@@ -22,6 +22,7 @@ function DayButton({ day, index, selected }) {
   const [ring, fill] = weekend ? ["border-2 border-weekend", "bg-weekend"] : ["border border-band-line", "bg-on-band"];
   return (
     <Touchable
+      ref={ref}
       label={`${name} ${dayText(day, "spelled")}`}
       {...toggleState(selected)}
       onPress={() => pickDay(day)}

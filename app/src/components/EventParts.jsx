@@ -1,21 +1,30 @@
 // The parts of an event's detail that read no store.
 import { LIMITS } from "@mood-events/core";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ExternalLink from "lucide-react-native/icons/external-link";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { scheduleTexts } from "@/i18n/eventText";
+import { colors } from "@/theme/tokens";
 import { Row, Rows } from "./Rows";
 import { Text } from "./Text";
 
-/** When and where. */
-export function EventFacts({ event, now }) {
+/** When and where. Most listings give no time, and `onCheckTime` then makes that row the way to the source's page, which does. */
+export function EventFacts({ event, now, onCheckTime }) {
   const { t } = useTranslation();
   const [days, hours] = scheduleTexts(event, now);
   const [place = t("event.noPlace"), address] = new Set([event.venue_name, event.address].filter(Boolean));
+  const toSource = !event.time_known &&
+    onCheckTime && {
+      role: "link",
+      description: `${hours} · ${t("event.checkTime")}`,
+      right: <ExternalLink size={18} color={colors.link} />,
+      onPress: onCheckTime,
+    };
   return (
     <Rows>
-      <Row icon={CalendarDays} label={days} description={hours} />
+      <Row icon={CalendarDays} label={days} description={hours} {...toSource} />
       <Row icon={MapPin} label={place} description={address} />
     </Rows>
   );

@@ -4,18 +4,14 @@ import X from "lucide-react-native/icons/x";
 import { Children } from "react";
 import { View } from "react-native";
 import { colors, smooth } from "@/theme/tokens";
+import { Section } from "./Section";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 /** Joins rows into one white card, under an optional heading. */
-export function Rows({ title, children, className = "", ...props }) {
+export function Rows({ title, children, ...props }) {
   return (
-    <View className={`gap-2 ${className}`}>
-      {title && (
-        <Text variant="lead" heading={2}>
-          {title}
-        </Text>
-      )}
+    <Section title={title}>
       <View className="overflow-hidden rounded-card border border-outline-soft bg-card" style={smooth} {...props}>
         {Children.toArray(children).map((row, index) => (
           <View key={row.key} className={index ? "border-t border-divider" : ""}>
@@ -23,7 +19,7 @@ export function Rows({ title, children, className = "", ...props }) {
           </View>
         ))}
       </View>
-    </View>
+    </Section>
   );
 }
 

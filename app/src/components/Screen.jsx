@@ -1,13 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { BackHandler, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "@/theme/tokens";
+import { OfflineBanner } from "./Banners";
 import { IconButton } from "./IconButton";
 import { KeyboardScroll } from "./keyboard";
-import { OfflineBanner } from "./OfflineBanner";
 import { Text } from "./Text";
 
 const TITLE_FOLDS_AT = 40;
@@ -51,9 +51,24 @@ export function TabScreen({ title, right, scroll = true, refreshControl, childre
   );
 }
 
+/** Makes Android's Back do what the screen's own does, where that is a step within the screen. */
+function useSystemBack(onBack) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS === "web") return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+}
+
 function BackButton({ onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useSystemBack(onPress);
   // A screen opened from a link may have none under it.
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace(navigation.getState().routeNames[0]));
   return <IconButton label={t("common.back")} icon={ChevronLeft} size={26} tone="onBand" onPress={onPress ?? goBack} />;
@@ -81,7 +96,7 @@ export function Screen({ title, right, header, footer, back = true, onBack, scro
           </View>
           {right}
         </View>
-        {compact && header && <View className="gap-2 px-4 pb-3">{header}</View>}
+        {compact && header && <View className="gap-2 px-4 pb-2 pt-1">{header}</View>}
       </Band>
       <OfflineBanner />
       {scroll ? (

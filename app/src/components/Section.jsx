@@ -1,13 +1,15 @@
 import { View } from "react-native";
 import { Text } from "./Text";
 
-/** Cards under a heading. */
+/** Cards under a heading, if there is a `title`. */
 export function Section({ title, children }) {
   return (
     <View className="gap-2">
-      <Text variant="lead" heading={2}>
-        {title}
-      </Text>
+      {Boolean(title) && (
+        <Text variant="lead" heading={2}>
+          {title}
+        </Text>
+      )}
       {children}
     </View>
   );

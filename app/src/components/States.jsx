@@ -2,6 +2,7 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
+import { errorText } from "@/i18n";
 import { colors } from "@/theme/tokens";
 import { Button } from "./Button";
 import { Card } from "./Card";
@@ -54,6 +55,12 @@ export function LoadingState() {
       <ActivityIndicator aria-label={t("common.loading")} size="large" color={colors.band} />
     </View>
   );
+}
+
+/** Stands in for data that is on its way, or that failed to come. */
+export function Pending({ error, onRetry }) {
+  if (!error) return <LoadingState />;
+  return <ErrorState message={error.status === 429 && errorText(error)} onRetry={onRetry} />;
 }
 
 /** The outlines of event cards that are on their way. */

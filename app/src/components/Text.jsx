@@ -1,5 +1,5 @@
-import { Text as PlainText } from "react-native";
 import { typeScale } from "@/theme/tokens";
+import { PlainText } from "./plain";
 
 const VARIANTS = {
   title: { size: "text-2xl", weight: "bold", tone: "heading" },

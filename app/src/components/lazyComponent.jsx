@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useServerData } from "@/stores/useServerData";
-import { ErrorState, LoadingState } from "./States";
+import { Pending } from "./States";
 
 /**
  * A component whose code stays out of the web version's first load: `lazyComponent(() => import("./Chat"), "Chat")`.
@@ -16,7 +16,11 @@ export function lazyComponent(importModule, exportName) {
     const { data = ready, error, reload } = useServerData(ready ? null : preload);
     const Component = data?.[exportName];
     if (Component) return <Component {...props} />;
-    return <View className="grow justify-center bg-page p-4">{error ? <ErrorState onRetry={reload} /> : <LoadingState />}</View>;
+    return (
+      <View className="grow justify-center bg-page p-4">
+        <Pending error={error} onRetry={reload} />
+      </View>
+    );
   }
   return Object.assign(Lazy, { preload });
 }

@@ -1,6 +1,7 @@
 // One Plan's conversation, outside React.
 import { LIMITS, Message } from "@mood-events/core";
 import { createStore } from "zustand/vanilla";
+import { createTurns } from "./turns";
 
 const PAGE = 50;
 
@@ -13,7 +14,7 @@ const newClientId = () => `${Date.now().toString(36)}-${Math.random().toString(3
 export function createChat({ planId, api, link, onLost }) {
   const state = createStore(() => ({ messages: [], cursor: 0, unsent: [], draft: "", loaded: false, hasOlder: false, error: null }));
   const { getState, setState } = state;
-  let lastTurn = Promise.resolve();
+  const nextTurn = createTurns();
 
   function take(arrived, completeUpTo = 0) {
     const bySeq = new Map([...getState().messages, ...arrived].map((message) => [message.seq, message]));
@@ -24,10 +25,10 @@ export function createChat({ planId, api, link, onLost }) {
   }
 
   const inTurn = (exchange) =>
-    (lastTurn = lastTurn.then(exchange).then(
+    nextTurn(exchange).then(
       () => setState({ error: null }),
       (error) => (error.status === 403 ? onLost() : setState({ error })),
-    ));
+    );
 
   async function fetchBefore(before) {
     const { messages, has_more } = await api.listMessages({ id: planId, before, limit: PAGE });

@@ -3,6 +3,7 @@ import { italianDay, LIMITS, MINUTE_MS, offeredDays } from "@mood-events/core";
 import { create } from "zustand";
 import { api } from "@/services/api";
 import { serverNow, useClock } from "@/services/clock";
+import { createTurns } from "@/services/turns";
 import { refreshCities } from "./cities";
 import { clearDays, dayKey, daysToKeep, readDays, storeDay } from "./dayCache";
 import { onSessionEnd, onSessionStart } from "./session";
@@ -19,9 +20,9 @@ export const useDays = create(() => EMPTY);
 
 // What belongs to one sign-in. A reply that comes back to another is thrown away.
 let visit = null;
-let deviceWork = Promise.resolve();
 
-const onDevice = (work) => (deviceWork = deviceWork.then(work).catch(() => {}));
+const deviceTurn = createTurns();
+const onDevice = (work) => deviceTurn(work).catch(() => {});
 
 const setError = (key, error) => useDays.setState(({ errors }) => ({ errors: { ...errors, [key]: error } }));
 

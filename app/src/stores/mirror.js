@@ -2,6 +2,7 @@ import { create } from "zustand";
 import { ApiError } from "@/services/api";
 import { isOnline } from "@/services/network";
 import { readStored, removeStored, writeStored } from "@/services/storage";
+import { createTurns } from "@/services/turns";
 import { currentUserId, onSessionEnd, onSessionStart } from "./session";
 
 /**
@@ -11,20 +12,18 @@ import { currentUserId, onSessionEnd, onSessionStart } from "./session";
 export function createMirror({ name, schema, fetchAll }) {
   const useMirror = create(() => ({ data: null, error: null }));
   const keyOf = (userId) => `${name}:${userId}`;
-  let lastTurn = Promise.resolve();
+  const inTurn = createTurns();
 
   /** Keeps what `exchange(data)` gives. One runs at a time, so an older reply never replaces a newer one, or reaches another user. */
   function update(exchange) {
     const userId = currentUserId();
     const stillSignedIn = () => userId && userId === currentUserId();
-    const turn = lastTurn.then(async () => {
+    return inTurn(async () => {
       const data = stillSignedIn() && (await exchange(useMirror.getState().data));
       if (!stillSignedIn() || data === useMirror.getState().data) return;
       useMirror.setState({ data });
       await writeStored(keyOf(userId), data);
     });
-    lastTurn = turn.catch(() => {});
-    return turn;
   }
 
   /** Never rejects. */

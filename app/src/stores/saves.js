@@ -6,6 +6,7 @@ import { errorText, i18n } from "@/i18n";
 import { api } from "@/services/api";
 import { serverNow } from "@/services/clock";
 import { readStored, removeStored, writeStored } from "@/services/storage";
+import { createTurns } from "@/services/turns";
 import { toast } from "./notices";
 import { currentUserId, onSessionEnd, onSessionStart } from "./session";
 
@@ -37,13 +38,11 @@ function update(changes) {
   useSaves.setState({ ...changes, events, ids: new Set(events.map(({ id }) => id)) });
 }
 
-let lastEdit = Promise.resolve();
+const deviceTurn = createTurns();
 
 // The tabs of a browser share the stored queue, so each change is made to what is stored and never replaces it.
-function editStoredQueue(userId, edit) {
-  lastEdit = lastEdit.then(async () => writeStored(queueKey(userId), edit((await readStored(queueKey(userId), Queue)) ?? {})));
-  return lastEdit;
-}
+const editStoredQueue = (userId, edit) =>
+  deviceTurn(async () => writeStored(queueKey(userId), edit((await readStored(queueKey(userId), Queue)) ?? {})));
 
 async function sendIntent(userId, intent) {
   const { id, title } = intent.event;
@@ -75,13 +74,12 @@ async function fetchList(userId) {
   await writeStored(listKey(userId), events);
 }
 
-let lastTurn = Promise.resolve();
+const serverTurn = createTurns();
 
 // One exchange at a time, so that a list asked for before a save cannot arrive after it and undo it.
-function inTurn(exchange) {
+async function inTurn(exchange) {
   const userId = currentUserId();
-  if (userId) lastTurn = lastTurn.then(() => exchange(userId)).catch((error) => userId === currentUserId() && useSaves.setState({ error }));
-  return lastTurn;
+  if (userId) await serverTurn(() => exchange(userId)).catch((error) => userId === currentUserId() && useSaves.setState({ error }));
 }
 
 /** Sends the queue. Like `syncSaves` it never rejects: a failure is left in `error`, and the queue is kept. */
@@ -107,5 +105,5 @@ onSessionStart(async ({ id }) => {
 
 onSessionEnd(({ userId, expired }) => {
   useSaves.setState(EMPTY);
-  return lastEdit.then(() => removeStored(expired ? [listKey(userId)] : [listKey(userId), queueKey(userId)]));
+  return deviceTurn(() => removeStored(expired ? [listKey(userId)] : [listKey(userId), queueKey(userId)]));
 });

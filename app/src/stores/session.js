@@ -3,6 +3,7 @@ import { z } from "zod";
 import { create } from "zustand";
 import { api, configureApi } from "@/services/api";
 import { readStored, removeStored, writeStored } from "@/services/storage";
+import { createTurns } from "@/services/turns";
 import { setLanguage } from "./language";
 
 const KEY = "session";
@@ -43,18 +44,16 @@ async function begin(token, profile) {
   await keep(token, profile);
 }
 
-let lastTurn = Promise.resolve();
+const inTurn = createTurns();
 
 // One call at a time, so that an older Profile cannot arrive last and show a privacy switch the wrong way.
 function keepReply(request) {
   const { token } = useSession.getState();
   const sameSession = () => token === useSession.getState().token;
-  const turn = lastTurn.then(async () => {
+  return inTurn(async () => {
     const profile = sameSession() && (await request());
     if (sameSession()) await keep(token, profile);
   });
-  lastTurn = turn.catch(() => {});
-  return turn;
 }
 
 /** Opens the stored session with no call to the server, so that the app starts offline. */

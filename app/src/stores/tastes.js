@@ -2,6 +2,7 @@ import { Tastes } from "@mood-events/core";
 import { create } from "zustand";
 import { api } from "@/services/api";
 import { readStored, removeStored, writeStored } from "@/services/storage";
+import { createTurns } from "@/services/turns";
 import { currentUserId, onSessionEnd, onSessionStart } from "./session";
 
 const keyOf = (userId) => `tastes:${userId}`;
@@ -10,25 +11,21 @@ const keyOf = (userId) => `tastes:${userId}`;
 export const useTastes = create(() => ({ tastes: {}, loaded: false }));
 
 let confirmed = {};
-let lastTurn = Promise.resolve();
 let waiting = 0;
+const nextTurn = createTurns();
 
 // One exchange at a time. The screen goes back to what the server holds only after the last, so quick taps do not flicker.
 function inTurn(exchange) {
   const userId = currentUserId();
   const stillSignedIn = () => userId === currentUserId();
   waiting++;
-  const turn = lastTurn
-    .then(async () => {
-      const reply = stillSignedIn() && (await exchange());
-      if (!stillSignedIn()) return;
-      confirmed = reply.tastes;
-      useTastes.setState({ loaded: true });
-      await writeStored(keyOf(userId), confirmed);
-    })
-    .finally(() => --waiting === 0 && useTastes.setState({ tastes: confirmed }));
-  lastTurn = turn.catch(() => {});
-  return turn;
+  return nextTurn(async () => {
+    const reply = stillSignedIn() && (await exchange());
+    if (!stillSignedIn()) return;
+    confirmed = reply.tastes;
+    useTastes.setState({ loaded: true });
+    await writeStored(keyOf(userId), confirmed);
+  }).finally(() => --waiting === 0 && useTastes.setState({ tastes: confirmed }));
 }
 
 export const refreshTastes = () => inTurn(api.getTastes);

@@ -5,8 +5,8 @@ import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
-import { EmptyState, ErrorState, LoadingState } from "@/components/States";
-import { errorText, i18n } from "@/i18n";
+import { EmptyState, Pending } from "@/components/States";
+import { i18n } from "@/i18n";
 import { api } from "@/services/api";
 import { openInApp, useMailedToken } from "@/services/mailedLink";
 import { currentUserId, startSession } from "@/stores/session";
@@ -49,7 +49,7 @@ function Landing({ token, onEntered }) {
           <Button label={t("account.link.sendNew")} onPress={() => setAskingAgain(true)} />
         </EmptyState>
       );
-    if (!link) return error ? <ErrorState onRetry={reload} message={error.status === 429 && errorText(error)} /> : <LoadingState />;
+    if (!link) return <Pending error={error} onRetry={reload} />;
     return (
       <EmptyState icon={MailCheck} title={t("account.landing.signInAs")} message={link.email}>
         <Failure code={tap.error} />

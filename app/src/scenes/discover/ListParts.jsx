@@ -48,8 +48,8 @@ export const ListHead = memo(function ListHead({ count, hasLongRuns, onOpenTaste
 export function AfterMidnight({ children }) {
   const { t } = useTranslation();
   return (
-    <View testID="after-midnight" className="-mx-2 gap-2 rounded-button bg-band-deep p-2" style={smooth}>
-      <View className="flex-row items-center gap-2 px-2 py-1">
+    <View testID="after-midnight" className="-mx-2 mb-2.5 rounded-button bg-band-deep px-2" style={smooth}>
+      <View className="flex-row items-center gap-2 px-2 py-3">
         <Moon size={18} color={colors.weekend} />
         <Text variant="label" tone="onBand" heading={2} className="shrink">
           {t("discover.afterMidnight")}

@@ -7,18 +7,15 @@ import { Chip } from "@/components/Chip";
 import { ChoiceScroller } from "@/components/ChoiceScroller";
 import { IconButton } from "@/components/IconButton";
 import { moodLook } from "@/components/moodLooks";
-import { ChoiceRow, Rows } from "@/components/Rows";
-import { Sheet } from "@/components/Sheet";
-import { Text } from "@/components/Text";
-import { i18n, localised } from "@/i18n";
+import { MoodSheet, nameWithCount } from "@/components/MoodSheet";
+import { localised } from "@/i18n";
 import { pickMood, useMood } from "@/stores/discovery";
 
-const nameWithCount = (mood, count) => (count === undefined ? localised(mood) : i18n.t("discover.moodWithCount", { mood: localised(mood), count }));
-
-const MoodChip = memo(function MoodChip({ mood, count, selected }) {
+const MoodChip = memo(function MoodChip({ mood, count, selected, ref }) {
   useTranslation();
   return (
     <Chip
+      ref={ref}
       {...moodLook(mood.id)}
       label={localised(mood)}
       spokenLabel={nameWithCount(mood, count)}
@@ -29,51 +26,29 @@ const MoodChip = memo(function MoodChip({ mood, count, selected }) {
   );
 });
 
-function MoodSheet({ picked, counts, onClose }) {
+const AllMoods = memo(function AllMoods({ counts }) {
   const { t } = useTranslation();
-  const pick = (id) => {
-    pickMood(id === picked ? null : id);
-    onClose();
-  };
+  const [open, setOpen] = useState(false);
   return (
-    <Sheet title={t("discover.question")} onClose={onClose}>
-      <Text variant="small" className="-mt-3">
-        {t("discover.moodsNote")}
-      </Text>
-      <Rows role="radiogroup" aria-label={t("discover.allMoods")}>
-        {MOODS.map((mood) => (
-          <ChoiceRow
-            key={mood.id}
-            {...moodLook(mood.id)}
-            label={localised(mood)}
-            description={localised(mood, "description")}
-            spokenLabel={`${nameWithCount(mood, counts?.[mood.id])}. ${localised(mood, "description")}`}
-            note={counts && <Text variant="label">{counts[mood.id]}</Text>}
-            selected={mood.id === picked}
-            onPress={() => pick(mood.id)}
-          />
-        ))}
-      </Rows>
-    </Sheet>
+    <View className="border-l border-divider pr-1">
+      <IconButton label={t("discover.allMoods")} icon={LayoutGrid} onPress={() => setOpen(true)} />
+      {open && <MoodSheet counts={counts} onClose={() => setOpen(false)} />}
+    </View>
   );
-}
+});
 
 /** The ten Moods in their fixed order, each with its number of events once the day is here. */
 export function MoodRow({ counts }) {
   const { t } = useTranslation();
   const picked = useMood();
-  const [sheetOpen, setSheetOpen] = useState(false);
   return (
     <View className="flex-row items-center border-b border-divider pb-2">
-      <ChoiceScroller chosen={MOOD_IDS.indexOf(picked)} label={t("discover.question")} className="gap-2 pl-4 pr-2">
+      <ChoiceScroller chosen={MOOD_IDS.indexOf(picked)} label={t("discover.question")} className="gap-1.5 pl-4 pr-2">
         {MOODS.map((mood) => (
           <MoodChip key={mood.id} mood={mood} count={counts?.[mood.id]} selected={mood.id === picked} />
         ))}
       </ChoiceScroller>
-      <View className="border-l border-divider pl-1 pr-2">
-        <IconButton label={t("discover.allMoods")} icon={LayoutGrid} onPress={() => setSheetOpen(true)} />
-      </View>
-      {sheetOpen && <MoodSheet picked={picked} counts={counts} onClose={() => setSheetOpen(false)} />}
+      <AllMoods counts={counts} />
     </View>
   );
 }

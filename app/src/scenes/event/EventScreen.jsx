@@ -1,29 +1,29 @@
 import { categoryById, hasEnded, isWithdrawn, scheduleOf } from "@mood-events/core";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import CalendarX from "lucide-react-native/icons/calendar-x";
 import Heart from "lucide-react-native/icons/heart";
 import ListPlus from "lucide-react-native/icons/list-plus";
 import Navigation from "lucide-react-native/icons/navigation";
 import Share from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Badge } from "@/components/Badge";
+import { Badges } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { statusBadges } from "@/components/eventBadges";
 import { EventFacts, EventSummary } from "@/components/EventParts";
 import { IconButton } from "@/components/IconButton";
 import { EventMap } from "@/components/map";
+import { MissingEvent } from "@/components/MissingEvent";
 import { Screen } from "@/components/Screen";
-import { EmptyState, ErrorState, LoadingState } from "@/components/States";
 import { Text } from "@/components/Text";
 import { toggleState } from "@/components/toggleState";
 import { useSaveToggle } from "@/components/useSaveToggle";
-import { errorText, localised } from "@/i18n";
+import { localised } from "@/i18n";
 import { instantText } from "@/i18n/dates";
 import { useNow } from "@/services/clock";
+import { isWebAddress } from "@/services/links";
 import { useEvent } from "@/stores/events";
 import { colors } from "@/theme/tokens";
-import { hasPlace, openInMaps, share } from "./actions";
+import { follow, hasPlace, openInMaps, share } from "./actions";
 import { Sources } from "./Sources";
 import { MoodEvidence, WhyCard } from "./WhyCard";
 
@@ -53,13 +53,7 @@ function Detail({ event, navigation }) {
     <Screen
       title={event.title}
       right={<IconButton label={t("event.share")} icon={Share} tone="onBand" onPress={() => share(event)} />}
-      header={
-        <View className="flex-row flex-wrap gap-1.5">
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </View>
-      }
+      header={<Badges badges={badges} />}
       footer={
         <View className="flex-row flex-wrap gap-2">
           <SaveButton event={event} />
@@ -70,7 +64,7 @@ function Detail({ event, navigation }) {
       }
     >
       <View className="gap-2">
-        <EventFacts event={event} now={now} />
+        <EventFacts event={event} now={now} onCheckTime={isWebAddress(event.source_url) ? () => follow(event.source_url) : undefined} />
         {event.status === "changed" && event.changed_at && (
           <Text variant="small">{t("event.updatedOn", { when: instantText(Date.parse(event.changed_at), now) })}</Text>
         )}
@@ -89,18 +83,13 @@ function Detail({ event, navigation }) {
   );
 }
 
-function Missing({ error, reload }) {
-  if (!error) return <LoadingState />;
-  return error.refused ? <EmptyState icon={CalendarX} title={errorText(error)} /> : <ErrorState onRetry={reload} />;
-}
-
 export function EventScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { event, error, reload } = useEvent(route.params.eventId);
   if (event) return <Detail event={event} navigation={navigation} />;
   return (
     <Screen compact title={t("event.title")}>
-      <Missing error={error} reload={reload} />
+      <MissingEvent error={error} reload={reload} />
     </Screen>
   );
 }

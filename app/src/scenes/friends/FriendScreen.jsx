@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Row, Rows } from "@/components/Rows";
 import { Screen } from "@/components/Screen";
 import { StaleNotice } from "@/components/StaleNotice";
-import { EmptyState, ErrorState, LoadingState } from "@/components/States";
+import { EmptyState, Pending } from "@/components/States";
 import { useAction } from "@/components/useAction";
 import { errorText } from "@/i18n";
 import { api } from "@/services/api";
@@ -34,7 +34,7 @@ export function FriendScreen({ route, navigation }) {
 
   function content() {
     if (error?.refused) return <EmptyState icon={UserMinus} title={errorText("no_friend")} />;
-    if (!friend) return error ? <ErrorState onRetry={reload} /> : <LoadingState />;
+    if (!friend) return <Pending error={error} onRetry={reload} />;
     return (
       <>
         <StaleNotice error={error} onRetry={reload} />

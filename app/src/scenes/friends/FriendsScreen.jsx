@@ -8,7 +8,7 @@ import { IconButton } from "@/components/IconButton";
 import { Rows } from "@/components/Rows";
 import { TabScreen } from "@/components/Screen";
 import { StaleNotice } from "@/components/StaleNotice";
-import { EmptyState, ErrorState, LoadingState } from "@/components/States";
+import { EmptyState, Pending } from "@/components/States";
 import { TextField } from "@/components/TextField";
 import { useRefreshControl } from "@/components/useRefreshControl";
 import { refreshFriends, useFriends } from "@/stores/friends";
@@ -25,7 +25,7 @@ const LISTS = [
 function Contacts() {
   const { t } = useTranslation();
   const { data, error } = useFriends();
-  if (!data) return error ? <ErrorState onRetry={refreshFriends} /> : <LoadingState />;
+  if (!data) return <Pending error={error} onRetry={refreshFriends} />;
   const filled = LISTS.filter(({ list }) => data[list].length > 0);
   return (
     <>

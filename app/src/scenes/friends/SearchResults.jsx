@@ -2,8 +2,7 @@ import UserSearch from "lucide-react-native/icons/user-search";
 import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Rows } from "@/components/Rows";
-import { EmptyState, ErrorState, LoadingState } from "@/components/States";
-import { errorText } from "@/i18n";
+import { EmptyState, Pending } from "@/components/States";
 import { api } from "@/services/api";
 import { useFriends } from "@/stores/friends";
 import { useServerData } from "@/stores/useServerData";
@@ -30,8 +29,7 @@ export function SearchResults({ query }) {
   const search = useCallback(() => api.searchUsers({ q }), [q]);
   const { data, error, reload } = useServerData(q ? search : null);
 
-  if (error) return <ErrorState message={error.status === 429 && errorText(error)} onRetry={reload} />;
-  if (!data) return <LoadingState />;
+  if (error || !data) return <Pending error={error} onRetry={reload} />;
   if (data.users.length === 0) return <EmptyState icon={UserSearch} title={t("friends.noResults")} message={t("friends.noResultsHint")} />;
   return (
     <Rows title={t("friends.results")}>

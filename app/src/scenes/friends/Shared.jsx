@@ -3,7 +3,7 @@ import { CATEGORIES, MOODS } from "@mood-events/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Badge } from "@/components/Badge";
+import { Badges } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { LinkedEventCard } from "@/components/LinkedEventCard";
@@ -31,11 +31,7 @@ export function SharedTastes({ friend: { nickname: name, tastes } }) {
         {groups.map(({ title, chosen }) => (
           <View key={title} className="gap-1">
             <Text variant="label">{t(title)}</Text>
-            <View className="flex-row flex-wrap gap-2">
-              {chosen.map(({ key, item, look }) => (
-                <Badge key={key} label={localised(item)} {...look} />
-              ))}
-            </View>
+            <Badges badges={chosen.map(({ item, look }) => ({ label: localised(item), ...look }))} />
           </View>
         ))}
       </Card>

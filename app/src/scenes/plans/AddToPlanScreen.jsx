@@ -2,7 +2,7 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { Row, Rows } from "@/components/Rows";
-import { EmptyState, ErrorState, LoadingState } from "@/components/States";
+import { EmptyState, Pending } from "@/components/States";
 import { Text } from "@/components/Text";
 import { useAction } from "@/components/useAction";
 import { changePlan, isInvite, refreshPlans, usePlans } from "@/stores/plans";
@@ -12,7 +12,7 @@ function PlanChoice({ eventId, navigation }) {
   const { t } = useTranslation();
   const { data, error } = usePlans();
   const [run, busy] = useAction();
-  if (!data) return error ? <ErrorState onRetry={refreshPlans} /> : <LoadingState />;
+  if (!data) return <Pending error={error} onRetry={refreshPlans} />;
 
   const plans = data.filter((plan) => !isInvite(plan) && plan.status !== "cancelled");
   const hasEvent = (plan) => [plan, ...plan.proposals].some(({ event }) => event?.id === eventId);

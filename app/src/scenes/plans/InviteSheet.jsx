@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { Row, Rows } from "@/components/Rows";
 import { Sheet } from "@/components/Sheet";
-import { ErrorState, LoadingState } from "@/components/States";
+import { Pending } from "@/components/States";
 import { Text } from "@/components/Text";
 import { errorText } from "@/i18n";
 import { useOnline } from "@/services/network";
@@ -44,7 +44,7 @@ export function InviteSheet({ plan, seats, onClose }) {
   }
 
   function content() {
-    if (!data) return error ? <ErrorState onRetry={refreshFriends} /> : <LoadingState />;
+    if (!data) return <Pending error={error} onRetry={refreshFriends} />;
     if (data.friends.length === 0)
       return (
         <>

@@ -4,7 +4,7 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AnswerButtons } from "@/components/AnswerButtons";
-import { Badge } from "@/components/Badge";
+import { Badge, Badges } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { statusBadges } from "@/components/eventBadges";
 import { Text } from "@/components/Text";
@@ -55,11 +55,7 @@ export function PlanCard({ plan, onPress }) {
         </Text>
         {plan.event.title !== plan.title && <Text numberOfLines={2}>{plan.event.title}</Text>}
         <Text variant="small">{facts}</Text>
-        <View className="mt-1 flex-row flex-wrap gap-1">
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </View>
+        <Badges badges={badges} className="mt-1" />
       </View>
       <ChevronRight size={20} color={colors.body} />
     </Touchable>

@@ -52,9 +52,11 @@ function AcceptedPlan({ plan }) {
           <View className="gap-5 p-4">
             <View className="gap-2">
               <View className="flex-row flex-wrap items-center gap-2">
-                <Text variant="section" className="shrink">
-                  {plan.title}
-                </Text>
+                {plan.title !== plan.event.title && (
+                  <Text variant="section" className="shrink">
+                    {plan.title}
+                  </Text>
+                )}
                 <View>
                   <Badge {...statusBadge(t, plan)} />
                 </View>

@@ -4,7 +4,7 @@ import { Button } from "@/components/Button";
 import { TabScreen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { StaleNotice } from "@/components/StaleNotice";
-import { EmptyState, ErrorState, LoadingState } from "@/components/States";
+import { EmptyState, Pending } from "@/components/States";
 import { useRefreshControl } from "@/components/useRefreshControl";
 import { isInvite, refreshPlans, usePlans } from "@/stores/plans";
 import { InviteCard, PlanCard } from "./PlanCards";
@@ -12,7 +12,7 @@ import { InviteCard, PlanCard } from "./PlanCards";
 function PlanList({ navigation }) {
   const { t } = useTranslation();
   const { data, error } = usePlans();
-  if (!data) return error ? <ErrorState onRetry={refreshPlans} /> : <LoadingState />;
+  if (!data) return <Pending error={error} onRetry={refreshPlans} />;
   const [invites, plans] = [data.filter(isInvite), data.filter((plan) => !isInvite(plan))];
   return (
     <>

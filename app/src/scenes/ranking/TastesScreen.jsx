@@ -10,7 +10,7 @@ import { moodLook } from "@/components/moodLooks";
 import { Row, Rows } from "@/components/Rows";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
-import { ErrorState, LoadingState } from "@/components/States";
+import { Pending } from "@/components/States";
 import { Text } from "@/components/Text";
 import { toggleState } from "@/components/toggleState";
 import { useAction } from "@/components/useAction";
@@ -81,7 +81,6 @@ export function TastesScreen() {
   const { t } = useTranslation();
   const loaded = useTastes((state) => state.loaded);
   const { error, reload } = useServerData(refreshTastes);
-  const standIn = error ? <ErrorState onRetry={reload} /> : <LoadingState />;
   return (
     <Screen title={t("discover.tastes")}>
       <Text tone="heading">{t("ranking.inputs")}</Text>
@@ -94,7 +93,7 @@ export function TastesScreen() {
           ))}
         </Card>
       </Section>
-      {loaded ? <Choices /> : standIn}
+      {loaded ? <Choices /> : <Pending error={error} onRetry={reload} />}
     </Screen>
   );
 }

@@ -1,20 +1,17 @@
 import { candidateOf, categoryById, explainRank, moodById, RANK_WEIGHTS, SAVES_FOR_BONUS } from "@mood-events/core";
 import { useNavigation } from "@react-navigation/native";
-import CalendarX from "lucide-react-native/icons/calendar-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { MoodChips } from "@/components/MoodChips";
+import { MissingEvent } from "@/components/MissingEvent";
+import { MoodSheet } from "@/components/MoodSheet";
 import { Screen } from "@/components/Screen";
-import { Sheet } from "@/components/Sheet";
-import { EmptyState, ErrorState, LoadingState } from "@/components/States";
 import { Text } from "@/components/Text";
 import { useListChoices } from "@/components/useListChoices";
-import { errorText, i18n, localised } from "@/i18n";
+import { i18n, localised } from "@/i18n";
 import { dayText } from "@/i18n/dates";
 import { tasteName } from "@/i18n/eventText";
-import { pickMood } from "@/stores/discovery";
 import { useEvent } from "@/stores/events";
 import { pointsText, Term } from "./Term";
 
@@ -28,21 +25,13 @@ function tasteReasons({ liked, disliked, bonus }, event) {
   return reasons.length ? reasons : [i18n.t("ranking.noTaste")];
 }
 
-function MoodChanger({ mood }) {
+function MoodChanger() {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const pick = (id) => {
-    pickMood(id === mood ? null : id);
-    setOpen(false);
-  };
   return (
     <>
       <Button small variant="secondary" label={t("ranking.changeMood")} onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet title={t("discover.question")} onClose={() => setOpen(false)}>
-          <MoodChips picked={mood} onPick={pick} />
-        </Sheet>
-      )}
+      {open && <MoodSheet onClose={() => setOpen(false)} />}
     </>
   );
 }
@@ -68,7 +57,7 @@ function Terms({ event }) {
         <Text tone="heading">{t("ranking.sum")}</Text>
       </Card>
       <Term {...term("mood")} reasons={[moodReason]}>
-        {!searching && <MoodChanger mood={mood} />}
+        {!searching && <MoodChanger />}
       </Term>
       <Term {...term("taste")} reasons={tasteReasons(explained, event)}>
         <Button small variant="secondary" label={t("ranking.changeTastes")} onPress={() => navigation.navigate("Tastes")} />
@@ -83,18 +72,12 @@ function Terms({ event }) {
   );
 }
 
-function Explanation({ eventId }) {
-  const { event, error, reload } = useEvent(eventId);
-  if (event) return <Terms event={event} />;
-  if (!error) return <LoadingState />;
-  return error.refused ? <EmptyState icon={CalendarX} title={errorText(error)} /> : <ErrorState onRetry={reload} />;
-}
-
 export function WhyThisOrderScreen({ route }) {
   const { t } = useTranslation();
+  const { event, error, reload } = useEvent(route.params.eventId);
   return (
     <Screen compact title={t("event.whyThisOrder")}>
-      <Explanation eventId={route.params.eventId} />
+      {event ? <Terms event={event} /> : <MissingEvent error={error} reload={reload} />}
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
 import { useFocusEffect } from "@react-navigation/native";
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import Heart from "lucide-react-native/icons/heart";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, View } from "react-native";
+import { RetryBanner } from "@/components/Banners";
 import { Button } from "@/components/Button";
-import { Banner } from "@/components/OfflineBanner";
 import { RefreshControl } from "@/components/RefreshControl";
 import { TabScreen, useTabBarClearance } from "@/components/Screen";
 import { CardSkeletons, EmptyState, ErrorState } from "@/components/States";
@@ -44,14 +43,7 @@ export function SavedScreen({ navigation }) {
   const stale = error && online && (loaded || events.length > 0);
   return (
     <TabScreen title={t("common.tabs.Saved")} scroll={false}>
-      {stale && (
-        <Banner
-          icon={CloudOff}
-          title={t("common.loadFailed")}
-          detail={t("saved.stale")}
-          right={<Button small variant="quiet" label={t("common.retry")} busy={refreshing} onPress={refresh} />}
-        />
-      )}
+      {stale && <RetryBanner detail={t("saved.stale")} busy={refreshing} onRetry={refresh} />}
       <SectionList
         testID="saved-list"
         sections={sections}

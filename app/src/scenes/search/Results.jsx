@@ -33,6 +33,9 @@ export function NothingFound() {
 export function Results({ events = [], day, standIn }) {
   const { t } = useTranslation();
   const sections = GROUPS.map((key) => ({ key, data: events.filter(({ match }) => match === key) })).filter(({ data }) => data.length);
+  // When every event has every word there is nothing to tell apart.
+  const headingOf = ({ key, data: { length } }) =>
+    key === "all" && sections.length === 1 ? t("discover.count", { count: length }) : `${t(`search.groups.${key}`)} · ${length}`;
   return (
     <SectionList
       testID="search-results"
@@ -41,16 +44,14 @@ export function Results({ events = [], day, standIn }) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       stickySectionHeadersEnabled={false}
-      ListEmptyComponent={<View className="p-4">{standIn}</View>}
+      ListEmptyComponent={<View className="px-4 pb-4 pt-2">{standIn}</View>}
       renderSectionHeader={({ section }) => (
-        <Text variant="lead" heading={2} className="px-4 pb-2 pt-4">
-          {t(`search.groups.${section.key}`)} · {section.data.length}
+        <Text variant="lead" heading={2} className="px-4 py-2">
+          {headingOf(section)}
         </Text>
       )}
       renderItem={({ item }) => (
-        <View className="px-4 pb-3">
-          <LinkedEventCard event={item} day={day} note={t("search.matched", { words: item.matched_words.join(", ") })} />
-        </View>
+        <LinkedEventCard event={item} day={day} note={t("search.matched", { words: item.matched_words.join(", ") })} className="mx-4 pb-2.5" />
       )}
     />
   );

@@ -3,7 +3,7 @@ import { Query } from "@mood-events/core";
 import Search from "lucide-react-native/icons/search";
 import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { CityPill } from "@/components/CitySheet";
 import { DayStrip } from "@/components/DayStrip";
 import { IconButton } from "@/components/IconButton";
@@ -45,6 +45,7 @@ export function SearchScreen({ navigation }) {
   function submit() {
     const { success, data: words = null } = Query.safeParse(text);
     setRefused(!success);
+    if (success) Keyboard.dismiss();
     if (words === query) reload();
     else setQuery(words);
   }
@@ -77,7 +78,7 @@ export function SearchScreen({ navigation }) {
         spellCheck={false}
         importantForAutofill="no"
         enterKeyHint="search"
-        className="px-4 pb-1 pt-4"
+        className="px-4 pb-2 pt-3"
       />
       <Results events={data?.events} day={day} standIn={<StandIn {...search} />} />
     </Screen>

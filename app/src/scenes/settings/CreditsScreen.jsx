@@ -2,7 +2,7 @@ import ExternalLink from "lucide-react-native/icons/external-link";
 import { useTranslation } from "react-i18next";
 import { Row, Rows } from "@/components/Rows";
 import { Screen } from "@/components/Screen";
-import { ErrorState, LoadingState } from "@/components/States";
+import { Pending } from "@/components/States";
 import { api } from "@/services/api";
 import { isWebAddress, openLink } from "@/services/links";
 import { useServerData } from "@/stores/useServerData";
@@ -15,8 +15,8 @@ function Credit({ name, note, url }) {
 
 function EventSources() {
   const { t } = useTranslation();
-  const { data, error, loading, reload } = useServerData(api.listSources);
-  if (!data) return error ? <ErrorState onRetry={reload} busy={loading} /> : <LoadingState />;
+  const { data, error, reload } = useServerData(api.listSources);
+  if (!data) return <Pending error={error} onRetry={reload} />;
   return (
     <Rows title={t("settings.sources.events")}>
       {data.sources.map(({ name, url, licence }, index) => (

@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { LanguagePicker } from "@/components/LanguagePicker";
 import { Row, Rows, SwitchRow } from "@/components/Rows";
 import { TabScreen } from "@/components/Screen";
+import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { useNotificationSetting } from "@/stores/notifications";
 import { useProfile } from "@/stores/session";
@@ -49,12 +50,9 @@ export function SettingsScreen({ navigation }) {
   const [changeLanguage] = useProfileChange("language");
   return (
     <TabScreen title={t("common.tabs.Settings")}>
-      <View className="gap-2">
-        <Text variant="lead" heading={2}>
-          {t("settings.language")}
-        </Text>
+      <Section title={t("settings.language")}>
         <LanguagePicker onPick={changeLanguage} />
-      </View>
+      </Section>
       <Rows title={t("settings.discovery")}>
         <DefaultCityRow />
         <Row
