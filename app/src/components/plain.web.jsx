@@ -24,7 +24,7 @@ const CLAMPS = { 1: "truncate", 2: "line-clamp-2", 3: "line-clamp-3" };
 
 export function PlainText({ testID, numberOfLines, selectable, allowFontScaling: _scales, className, style, ...props }) {
   return (
-    <span
+    <div
       data-testid={testID}
       className={`plain-text ${CLAMPS[numberOfLines] ?? ""} ${selectable ? "select-text" : ""} ${className}`}
       style={style && { ...style, lineHeight: `${style.lineHeight}px` }}

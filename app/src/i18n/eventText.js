@@ -20,7 +20,7 @@ const YEAR_NEEDED_AFTER_DAYS = 300;
 const dateText = (day, now) => dayText(day, Math.abs(daysBetween(italianDay(now), day)) > YEAR_NEEDED_AFTER_DAYS ? "dated" : "date");
 
 /** The end that the source gave, as an instant. The guessed one in `listed_until` is never shown. */
-export const givenEnd = (event) => (event.ends_at && Date.parse(event.ends_at) > Date.parse(event.starts_at) ? Date.parse(event.ends_at) : null);
+const givenEnd = (event) => (event.ends_at && Date.parse(event.ends_at) > Date.parse(event.starts_at) ? Date.parse(event.ends_at) : null);
 
 /** Whether it goes on for days, as against one day or one late night. */
 export const spansDays = (event, schedule) => givenEnd(event) !== null && schedule.lastDay > schedule.firstDay && !schedule.lateNight;
@@ -29,7 +29,7 @@ export const spansDays = (event, schedule) => givenEnd(event) !== null && schedu
 const isOpenEnded = (event, schedule) => schedule.longRun && givenEnd(event) === null;
 
 /** "21:00", "21:00–23:00" or "Time not given". */
-export function hoursText(event) {
+function hoursText(event) {
   if (!event.time_known) return i18n.t("event.noTime");
   const end = givenEnd(event);
   return italianTime(Date.parse(event.starts_at)) + (end ? `–${italianTime(end).replace("00:00", "24:00")}` : "");

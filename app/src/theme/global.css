@@ -19,6 +19,10 @@
   overflow-wrap: break-word;
 }
 
+.plain-text .plain-text {
+  display: inline;
+}
+
 @tailwind utilities;
 
 /* A swipe or a pull belongs to the app, and not to the browser's own Back and reload gestures. */
