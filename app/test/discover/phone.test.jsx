@@ -1,5 +1,5 @@
 // The browser tests never load the phone's own pager, sheet and haptics. This draws Discover with them.
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { App } from "@/App";
 import { eventOf, newPhone, NOW, server } from "./server";
@@ -17,6 +17,8 @@ test("a Mood from the sheet filters the list, and a heart gives a tap", async ()
   fireEvent.press(screen.getByRole("button", { name: "All Moods" }));
   fireEvent.press(screen.getByRole("radio", { name: /^In the open air, 1 event/ }));
   expect(screen.queryByText("Serata 1")).toBeNull();
+  // The rest of the list follows a paint.
+  await act(() => new Promise((painted) => requestAnimationFrame(() => setTimeout(painted))));
   fireEvent.press(screen.getByRole("button", { name: "Save: Serata 2" }));
   await screen.findByRole("button", { name: "Save: Serata 2", selected: true });
   expect(impactAsync).toHaveBeenCalledTimes(1);
