@@ -15,18 +15,25 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Today and the 13 days after it. */
 export const DAYS_OFFERED = 14;
 
-const utcMidnight = (day) => Date.parse(`${day}T00:00:00Z`);
-const utcDay = (instant) => new Date(instant).toISOString().slice(0, 10);
+const DAYS_REMEMBERED = 20_000;
 
-const noonOffsets = new Map();
+/** Reading and writing dates is slow, and the same few days come up again and again. */
+function remembering(work) {
+  const known = new Map();
+  return (key) => {
+    if (known.size > DAYS_REMEMBERED) known.clear();
+    return known.get(key) ?? known.set(key, work(key)).get(key);
+  };
+}
+
+const utcMidnight = remembering((day) => Date.parse(`${day}T00:00:00Z`));
+const dayNumbered = remembering((number) => new Date(number * DAY_MS).toISOString().slice(0, 10));
+const utcDay = (instant) => dayNumbered(Math.floor(instant / DAY_MS));
 
 // Italy's clocks change at 01:00 UTC, so one offset holds from then for 24 hours. The timezone plugin is asked only about noon,
-// and once a day: it is slow, and its conversions are an hour out near the clock changes of the device's own zone.
-function offsetMs(instant) {
-  const dayNumber = Math.floor((instant - HOUR_MS) / DAY_MS);
-  if (!noonOffsets.has(dayNumber)) noonOffsets.set(dayNumber, dayjs.tz(`${utcDay(dayNumber * DAY_MS)} 12:00`, ITALIAN_ZONE).utcOffset() * MINUTE_MS);
-  return noonOffsets.get(dayNumber);
-}
+// since its conversions are an hour out near the clock changes of the device's own zone.
+const noonOffset = remembering((number) => dayjs.tz(`${dayNumbered(number)} 12:00`, ITALIAN_ZONE).utcOffset() * MINUTE_MS);
+const offsetMs = (instant) => noonOffset(Math.floor((instant - HOUR_MS) / DAY_MS));
 
 const wallClock = (instant) => new Date(instant + offsetMs(instant)).toISOString();
 
@@ -40,7 +47,7 @@ export const daysBetween = (from, to) => (utcMidnight(to) - utcMidnight(from)) /
 /** 0 is Sunday. */
 export const weekdayOf = (day) => new Date(utcMidnight(day)).getUTCDay();
 
-export const italianDay = (instant) => wallClock(instant).slice(0, 10);
+export const italianDay = (instant) => utcDay(instant + offsetMs(instant));
 
 /** "HH:mm" on an Italian clock. */
 export const italianTime = (instant) => wallClock(instant).slice(11, 16);

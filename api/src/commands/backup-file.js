@@ -5,12 +5,14 @@ import { compose } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import zlib from "node:zlib";
 import { z } from "zod";
-import { asciiJson } from "../ascii-json.js";
 import { UserError } from "../errors.js";
 
 const FORMAT = "mood-events-backup";
 const Header = z.object({ format: z.literal(FORMAT), migrations: z.int().positive() });
 const Line = z.union([z.object({ table: z.string(), row: z.looseObject({}) }), z.object({ end: z.int() })]);
+
+// JSON leaves these two as they are, and readline may take them for the end of a line.
+const lineOf = (value) => `${JSON.stringify(value).replaceAll("\u2028", "\\u2028").replaceAll("\u2029", "\\u2029")}\n`;
 
 /** Returns the number of rows. The file holds password hashes and private chats, so only its owner may read it. */
 export async function writeBackup(file, { version, records }) {
@@ -19,12 +21,12 @@ export async function writeBackup(file, { version, records }) {
   });
   let count = 0;
   async function* lines() {
-    yield `${asciiJson({ format: FORMAT, migrations: version })}\n`;
+    yield lineOf({ format: FORMAT, migrations: version });
     for await (const record of records) {
       count++;
-      yield `${asciiJson(record)}\n`;
+      yield lineOf(record);
     }
-    yield `${asciiJson({ end: count })}\n`;
+    yield lineOf({ end: count });
   }
   try {
     await pipeline(lines, zlib.createGzip(), (chunks) => handle.writeFile(chunks));

@@ -1,17 +1,17 @@
 // A city's listed events, in the form that ranking and replying need.
 import { agendaOf, candidateOf } from "#core";
 import { buildSearchIndex } from "#core/search";
-import { asciiJson } from "../ascii-json.js";
 import { toEvent } from "../db/queries/events.js";
 
 // The closing brace is left off, so that a request can add its own fields.
-const openJson = (event) => asciiJson(event).slice(0, -1);
+const openJson = (event) => JSON.stringify(event).slice(0, -1);
 
-/** A candidate that also has its search `terms` and, by language, its Event as `openJson`. */
+/** A candidate that also has its search `terms` and, by language, the bytes of its Event as `openJson`. */
 export function entryOf(row) {
   const event = toEvent(row, "it");
   const [it, en] = [openJson(event), openJson(toEvent(row, "en"))];
-  return Object.assign(candidateOf(event), { terms: row.search_terms, openJson: { it, en: en === it ? it : en } });
+  const bytes = Buffer.from(it);
+  return Object.assign(candidateOf(event), { terms: row.search_terms, openJson: { it: bytes, en: en === it ? bytes : Buffer.from(en) } });
 }
 
 export function cityOf(entries) {

@@ -1,5 +1,4 @@
 import { Refusal, refusal } from "#core";
-import { asciiJson } from "../ascii-json.js";
 import { refusalOfQuery } from "../db/failures.js";
 import { sendJson } from "./reply.js";
 
@@ -25,5 +24,5 @@ export const handleErrors = (log) => (error, req, res, _next) => {
   if (status >= 500) log.error(routePattern(req), error);
   if (res.headersSent) return res.destroy();
   if (retryAfter) res.setHeader("Retry-After", retryAfter);
-  sendJson(res, status, asciiJson({ ok: false, code, error: message }));
+  sendJson(res, status, JSON.stringify({ ok: false, code, error: message }));
 };
