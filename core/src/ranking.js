@@ -75,7 +75,9 @@ export function rankerOf(candidates, numbers, occasion) {
     const piles = new Map();
     const pileOf = ranks.map(({ score }) => piles.get(score) ?? piles.set(score, []).get(score));
     tied.forEach((number, at) => pileOf[kindAt[at]].push({ candidate: candidates[number], number, rank: ranks[kindAt[at]] }));
-    return [].concat(...[...piles.values()].sort((a, b) => b[0].rank.score - a[0].rank.score));
+    const ranked = [];
+    for (const score of [...piles.keys()].sort((a, b) => b - a)) for (const each of piles.get(score)) ranked.push(each);
+    return ranked;
   }
   return { size: tied.length, rank };
 }

@@ -32,4 +32,4 @@ function sendPieces(res, pieces) {
 
 /** `data` is an object, or its JSON as an array of strings and Buffers. */
 export const sendData = (res, data) =>
-  Array.isArray(data) ? sendPieces(res, ['{"ok":true,"data":'].concat(data, "}")) : sendJson(res, 200, JSON.stringify({ ok: true, data }));
+  Array.isArray(data) ? sendPieces(res, ['{"ok":true,"data":', ...data, "}"]) : sendJson(res, 200, JSON.stringify({ ok: true, data }));

@@ -6,13 +6,17 @@ import { rowsOf } from "./rows.js";
 
 export const tastesOf = (userId) => sql`(select coalesce(jsonb_object_agg(key, weight), '{}') from taste_preferences where user_id = ${userId})`;
 
+// V8 keeps an object with no prototype as a hash table. Ordinary ones would have a shape for each user, and be slow to read.
+const asTable = (object) => Object.assign(Object.create(null), object);
+
 /** All that discovery learns of a user: their language, their tastes and how many events they saved in each category. */
 export async function findChoices(tx, userId) {
   const savesByCategory = sql`(
     select coalesce(jsonb_object_agg(category, saves), '{}')
     from (select category, count(*) as saves from saved_events join events on events.id = event_id where user_id = ${userId} group by category) as counted)`;
   const statement = sql`select language, ${tastesOf(userId)} as tastes, ${savesByCategory} as "savesByCategory" from profiles where id = ${userId}`;
-  return (await rowsOf(tx, statement))[0];
+  const [row] = await rowsOf(tx, statement);
+  return row && { language: row.language, tastes: asTable(row.tastes), savesByCategory: asTable(row.savesByCategory) };
 }
 
 /** One user's changes take turns, so that two devices can neither interleave them nor pass a limit together. */
