@@ -5,11 +5,11 @@ import { isInProgress, scheduleOf } from "./schedule.js";
 
 export const RANK_WEIGHTS = { mood: 0.5, taste: 0.3, time: 0.2 };
 export const SAVES_FOR_BONUS = 3;
-export const SAVES_BONUS = 0.2;
+const SAVES_BONUS = 0.2;
 const NEUTRAL = 0.5;
 
 /** All that may be known of a person when ranking. `mood` is a Mood id or null, and `now` is an instant. */
-export const CHOICE_NAMES = ["day", "now", "mood", "tastes", "savesByCategory"];
+const CHOICE_NAMES = ["day", "now", "mood", "tastes", "savesByCategory"];
 
 export function requireExplicit(choices) {
   const names = Object.keys(choices);

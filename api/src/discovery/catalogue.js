@@ -1,6 +1,6 @@
 // Each city's offered days, held in memory until one of its events changes or the day ends.
 import { setImmediate } from "node:timers/promises";
-import { addDays, CITY_IDS, DAYS_OFFERED, dayWindow, endOfDay, italianDay } from "#core";
+import { addDays, CITY_IDS, DAYS_OFFERED, dayWindow, endOfDay, isWithdrawn, italianDay } from "#core";
 import { announcedCache } from "../db/cache.js";
 import { countListedEvents, findEvents, findListedIds } from "../db/queries/events.js";
 import { cityOf, entryOf } from "./city.js";
@@ -17,7 +17,9 @@ export async function createCatalogue(db) {
     const ids = await read(findListedIds, city, { from: dayWindow(today).from, to: dayWindow(lastDay()).to });
     const entries = [];
     for (let from = 0; from < ids.length; from += EVENTS_A_QUERY) {
-      entries.push(...(await read(findEvents, ids.slice(from, from + EVENTS_A_QUERY))).map(entryOf));
+      const rows = await read(findEvents, ids.slice(from, from + EVENTS_A_QUERY));
+      // One may have been cancelled since the ids were read.
+      entries.push(...rows.filter((row) => !isWithdrawn(row)).map(entryOf));
       await setImmediate();
     }
     return cityOf(entries);
