@@ -1,6 +1,6 @@
 import { LIMITS } from "#core";
 import { clientFor } from "../support/client.js";
-import { administer, onPostgres } from "../support/databases.js";
+import { disconnectFrom, onPostgres } from "../support/databases.js";
 import { eventually } from "../support/eventually.js";
 import { newProduct } from "../support/product.js";
 import { closeSockets, connect, eventsOf, LISTINGS, planWith, refused } from "./support.js";
@@ -69,7 +69,7 @@ import { closeSockets, connect, eventsOf, LISTINGS, planWith, refused } from "./
   it("make their clients catch up after losing the database, and carry chat again", async () => {
     const { guest, plan, adas, guests } = await apart();
     const database = new URL(product.env.DATABASE_URL).pathname.slice(1);
-    await administer(`select pg_terminate_backend(pid) from pg_stat_activity where datname = '${database}' and usename = current_user`);
+    await disconnectFrom(database);
     await Promise.all([adas.closed(), guests.closed()]);
     // A server that is still coming back cuts its sockets again, so each try takes new ones. A message may arrive during a later try.
     const readers = [];

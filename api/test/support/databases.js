@@ -31,3 +31,7 @@ export async function newDatabase({ empty = false, embedded = !onPostgres } = {}
   await administer(`CREATE DATABASE ${name}${template ? ` TEMPLATE ${template}` : ""}`);
   return { DATA_DIR, DATABASE_URL: Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href };
 }
+
+/** Cuts our own connections to a database. An autovacuum worker is left alone, since only a superuser may end one. */
+export const disconnectFrom = (database) =>
+  administer(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${database}' AND usename = current_user`);
